@@ -10,10 +10,14 @@ export const inMetro = (instant) => DateTime.fromMillis(instant, IN_METRO);
 /** The metro's calendar date at an instant, as YYYY-MM-DD. */
 export const metroDate = (instant) => inMetro(instant).toISODate();
 
-/** When the metro's clocks show `time` (HH:mm) on `date`. Null in the hour that they skip in spring. */
+/**
+ * When the metro's clocks show `time` (HH:mm) on `date`. Null if they never do, as in the hour that
+ * they skip in spring; the first time, in the hour that they repeat in autumn.
+ */
 export const metroInstant = (date, time) => {
   const moment = DateTime.fromISO(`${date}T${time}`, IN_METRO);
-  return moment.toISOTime().startsWith(time) ? moment.toMillis() : null;
+  if (!moment.toISOTime()?.startsWith(time)) return null;
+  return DateTime.min(...moment.getPossibleOffsets()).toMillis();
 };
 
 /** Today and the days after it. They are calendar days, so none is 23 or 25 hours long. */

@@ -1,26 +1,41 @@
 import * as z from 'zod';
 
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Controls, half characters and direction overrides. Joiners stay: emoji and Persian need them.
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu;
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+// Unicode calls the Hangul fillers letters, but they show as nothing.
+const BLANK_LETTER = /\u115f|\u1160|\u3164|\uffa0/g;
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+const visiblePart = (text) => text.replace(INVISIBLE, '').trim();
 
 /** Text as it is counted and stored. Text that would show as nothing becomes empty. */
 export const cleanText = (text) => {
-  const cleaned = text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
-  return VISIBLE.test(cleaned) ? cleaned : '';
+  const cleaned = text
+    .replace(LINE_BREAK, '\n')
+    .replace(UNPRINTABLE, '')
+    .replace(BLANK_LETTER, '')
+    .normalize('NFC')
+    .trim();
+  return /[^\s\p{M}]/u.test(visiblePart(cleaned)) ? cleaned : '';
 };
 
 export const cleanLine = (text) => cleanText(text).replace(/\s+/g, ' ');
 
-// Arabic and Persian keypads type their own digits; in both sets the low four bits are the value.
-const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+// Many keypads type their own script's digits. Unicode keeps each set in a row, from 0 to 9.
+const valueOfDigit = (digit) => {
+  const codePoint = digit.codePointAt(0);
+  let before = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - before - 1))) before += 1;
+  return before % 10;
+};
 
 /** For contacts, codes and dates: plain digits and letters, without what a paste drags along. */
 export const plainCharacters = (text) =>
   text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(EASTERN_DIGIT, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\p{Nd}/gu, valueOfDigit)
     .trim();
 
 const bounded =
@@ -29,7 +44,7 @@ const bounded =
     z
       .string()
       .overwrite(clean)
-      .refine((text) => text.length >= min, `Use at least ${min} characters.`)
+      .refine((text) => visiblePart(text).length >= min, `Use at least ${min} characters.`)
       .refine((text) => text.length <= max, `Keep it to ${max} characters.`);
 
 export const lineSchema = bounded(cleanLine);
