@@ -3,6 +3,7 @@ import { homeGrid } from '@sevenish/domain/geo';
 import { CUSTOM_KIND, PLAN_KINDS } from '@sevenish/domain/plans';
 import { GENDERS } from '@sevenish/domain/preferences';
 import { hasPremium } from '@sevenish/domain/premium';
+import * as z from 'zod';
 
 const KINDS = PLAN_KINDS.map(({ id }) => id);
 const GENDER_IDS = Object.keys(GENDERS);
@@ -26,6 +27,12 @@ const KINDS_BYTES = 3;
 
 const toBits = (all, chosen) => chosen.reduce((bits, value) => bits | (1 << all.indexOf(value)), 0);
 const CUSTOM_BIT = toBits(KINDS, [CUSTOM_KIND]);
+
+const bytesWhere = (fits) => z.instanceof(Buffer).refine(({ length }) => fits(length));
+const storedSchema = z.object({
+  packed: bytesWhere((length) => length % ENTRY_BYTES === 0),
+  changes: z.record(z.string(), bytesWhere((length) => length === ENTRY_BYTES).nullable()),
+});
 
 /**
  * One member in the Discover index. A search passes over thousands of these, so they stay bytes,
@@ -65,6 +72,10 @@ export class RegionEntry {
 
   static pack(entries) {
     return Buffer.concat(entries.map((entry) => entry.bytes));
+  }
+
+  static canUnpack(stored) {
+    return storedSchema.safeParse(stored).success;
   }
 
   /** A region's current entries: what is packed, with the changes since. */

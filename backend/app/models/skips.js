@@ -8,14 +8,15 @@ import { defineCollection } from './collection.js';
  */
 const collection = defineCollection('skips');
 
-const inForce = (record, now) =>
-  Object.entries(record?.people ?? {}).filter(
-    ([, skippedAt]) => now - skippedAt < DISCOVER.skipFor,
-  );
-
 export default {
   ...collection,
-  inForce,
-  of: async (context, userId) =>
-    new Map(inForce(await collection.get(context, userId), context.now)),
+  idsOnly: (query) => query.select(),
+
+  /** When each person was skipped, for the skips that are still in force. */
+  of: async (context, userId) => {
+    const { people = {} } = (await collection.get(context, userId)) ?? {};
+    return new Map(
+      Object.entries(people).filter(([, skippedAt]) => context.now - skippedAt < DISCOVER.skipFor),
+    );
+  },
 };

@@ -7,19 +7,20 @@ import regions from '../models/regions.js';
 // On a globe the nearest cell of a box can lie beside the one straight across, and be this much nearer.
 const CURVATURE_KM = 0.01;
 const FIRST_RING_KM = 1;
+const MAX_REGIONS_AT_ONCE = 8;
 
 const clamp = (value, [first, last]) => Math.min(Math.max(value, first), last);
 
 /**
  * Yields `{ id, distanceKm, lastActiveAt }` for each entry within the radius that `matches`, in
- * Discover's order. A region is read, and a ring of people is matched and sorted, only when all
+ * Discover's order. Regions are read, and a ring of people is matched and sorted, only when all
  * who are nearer have been taken.
  */
-export async function* nearestFirst(context, { origin, radiusKm, matches }) {
+export async function* nearestFirst(context, { directory, origin, radiusKm, matches }) {
   const home = homeGrid.cellOf(origin);
   const distanceTo = (cell) => haversineKm(origin, homeGrid.centreOf(cell));
 
-  const unread = (await regions.list(context))
+  const unread = directory
     .map(({ id, row, column }) => {
       const nearestCell = { row: clamp(home.row, row), column: clamp(home.column, column) };
       return { id, distanceKm: distanceTo(nearestCell) - CURVATURE_KM };
@@ -41,10 +42,14 @@ export async function* nearestFirst(context, { origin, radiusKm, matches }) {
   };
 
   let ringKm = FIRST_RING_KM;
-  while (unread.length > 0) {
-    for (const entry of RegionEntry.unpack(await regions.get(context, unread.shift().id))) {
-      const distanceKm = distanceTo(entry);
-      if (distanceKm <= radiusKm) waiting.push({ distanceKm, entry });
+  // Most searches end in the first region. One that goes on reads more at a time, to wait less often.
+  for (let count = 1; unread.length > 0; count = Math.min(2 * count, MAX_REGIONS_AT_ONCE)) {
+    const ids = unread.splice(0, count).map(({ id }) => id);
+    for (const stored of await regions.getMany(context, ids)) {
+      for (const entry of RegionEntry.unpack(stored)) {
+        const distanceKm = distanceTo(entry);
+        if (distanceKm <= radiusKm) waiting.push({ distanceKm, entry });
+      }
     }
     const horizonKm = unread[0]?.distanceKm ?? radiusKm + 1;
     for (; ringKm < horizonKm; ringKm *= 2) yield* takeNearerThan(ringKm);

@@ -24,6 +24,10 @@ const PARTS = {
   }),
 };
 
+/** The fields of a listing that these parts of a member decide. */
+export const listingFieldsOf = (parts) =>
+  Object.assign({}, ...Object.entries(parts).map(([name, part]) => PARTS[name](part)));
+
 const reindex = async (context, before, after) => {
   const [from, to] = [before, after].map(RegionEntry.of);
   const isSame = from && to ? from.bytes.equals(to.bytes) : from === to;
@@ -41,8 +45,7 @@ export const updateListing = async (context, userId, parts) => {
   // An account that has not passed the age gate has no listing, and a suspension makes none.
   if (!before && !parts.profile) return;
 
-  const changes = Object.entries(parts).map(([name, part]) => PARTS[name](part));
-  const after = Object.assign({ ...before, id: userId }, ...changes);
+  const after = { ...before, ...listingFieldsOf(parts), id: userId };
   listings.save(context, after);
   await reindex(context, before, after);
 };
