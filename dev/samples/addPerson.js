@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { DAY, HOUR, MINUTE } from '@sevenish/domain/durations';
 import { haversineKm, homeGrid } from '@sevenish/domain/geo';
 import neighbourhoods from '@sevenish/domain/metro/neighbourhoods';
@@ -22,11 +20,6 @@ const nearestNeighbourhood = (home) =>
   neighbourhoods.reduce((best, one) =>
     haversineKm(home, one) < haversineKm(home, best) ? one : best,
   );
-
-const addCustomPlan = async ({ standIns }, member, [title, description]) => {
-  await member.call('premium.redeem', { receipt: standIns.appStore.buy(member.id) });
-  await member.call('profile.saveCustomPlan', { planId: randomUUID(), title, description });
-};
 
 /** Makes a member of one of `PEOPLE`. Their `place` in that list varies what it leaves unsaid. */
 export const addPerson = async ({ backend, clock }, person, place) => {
@@ -55,6 +48,5 @@ export const addPerson = async ({ backend, clock }, person, place) => {
       ...details,
     }),
   );
-  if (customPlan) await addCustomPlan(backend, member, customPlan);
-  return { ...member, look };
+  return { ...member, look, customPlan };
 };

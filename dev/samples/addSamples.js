@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
 import { everything } from '@sevenish/backend/app/models/collection.js';
@@ -30,6 +31,11 @@ const removeLeftovers = async ({ firestore, standIns }, mark) => {
   standIns.reset();
 };
 
+const makePremium = async ({ standIns }, { id, call, customPlan: [title, description] }) => {
+  await call('premium.redeem', { receipt: standIns.appStore.buy(id) });
+  await call('profile.saveCustomPlan', { planId: randomUUID(), title, description });
+};
+
 /** Replaces all that the database holds with the sample members and their last two weeks. */
 export const addSamples = async (setup) => {
   const clock = createStoryClock(Date.now());
@@ -41,10 +47,10 @@ export const addSamples = async (setup) => {
   await removeLeftovers(backend, mark);
 
   const members = await Promise.all(PEOPLE.map((person, place) => addPerson(stage, person, place)));
-  // No member dates in two of these, so none waits for another's locks.
-  await Promise.all(
-    [free, premium, moderator].map((stories) => playStories(stage, members, stories)),
-  );
+  // One at a time from here: in the emulator, transactions that query one collection collide,
+  // and each collision costs three seconds.
+  for (const member of members) if (member.customPlan) await makePremium(backend, member);
+  await playStories(stage, members, [...free, ...premium, ...moderator]);
   await backend.runJobs(['expireInvitations', 'advanceMeetings']);
 
   backend.standIns.pushes.clear();
