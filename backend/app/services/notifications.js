@@ -1,4 +1,4 @@
-import { DAY } from '@sevenish/domain/durations';
+import { DAY, SECOND } from '@sevenish/domain/durations';
 import { describeNotification } from '@sevenish/domain/notifications';
 
 import { transact } from '../context.js';
@@ -9,6 +9,15 @@ import pushTokens from '../models/pushTokens.js';
 import users from '../models/users.js';
 
 const KEEP_FOR = 30 * DAY;
+
+// The member whose action caused the push is waiting for their answer meanwhile.
+const PUSH_TIMEOUT = 4 * SECOND;
+
+const unlessSlow = (sending) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(reject, PUSH_TIMEOUT, new DOMException('Too slow.', 'TimeoutError'));
+    sending.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 
 const sendPush = async (context, notification) => {
   const { userId, kind, targetId, actorId } = notification;
@@ -44,7 +53,7 @@ export const notify = async (
     readAt: isMuted ? now : null,
     dueAt: now + KEEP_FOR,
   });
-  if (!isMuted) context.afterCommit('A push', (after) => sendPush(after, notification));
+  if (!isMuted) context.afterCommit('A push', (after) => unlessSlow(sendPush(after, notification)));
 };
 
 export const markActivityRead = async (context) => {

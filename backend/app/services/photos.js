@@ -5,6 +5,7 @@ import { logFault } from '../context.js';
 import { promiseChore, runChore, startChore } from './chores.js';
 import { makeCopies } from './images.js';
 import { updateListing } from './listings.js';
+import { outageRefusal } from './outage.js';
 import { spendOwn } from './rates.js';
 import chores from '../models/chores.js';
 import photos from '../models/photos.js';
@@ -48,9 +49,7 @@ const storeCopies = async ({ mediaStore }, { storageKey, smallKey }, file) => {
     await mediaStore.put(storageKey, large);
     await mediaStore.put(smallKey, small);
   } catch (error) {
-    if (error instanceof Refusal) throw error;
-    logFault('A photo was not stored', error);
-    throw new Refusal('unavailable', 'That photo didn’t upload.');
+    throw outageRefusal(error, 'A photo was not stored', 'That photo didn’t upload.');
   }
 };
 

@@ -4,6 +4,7 @@ import { fieldRefusal, Refusal } from '@sevenish/domain/refusal';
 
 import { logFault, transact } from '../context.js';
 import { updateListing } from './listings.js';
+import { outageRefusal } from './outage.js';
 import { spendOwn } from './rates.js';
 import { dueBy, ownedBy } from '../models/collection.js';
 import receipts from '../models/receipts.js';
@@ -28,17 +29,29 @@ const recordPurchase = async (context, member, { id, receipt, expiresAt }) => {
   return premium;
 };
 
+const askStore = async ({ receiptCheck }, receipt) => {
+  try {
+    return await receiptCheck.verify(receipt);
+  } catch (error) {
+    throw outageRefusal(
+      error,
+      'A receipt was not checked',
+      'We couldn’t reach the store. Try again soon.',
+    );
+  }
+};
+
 export const redeemReceipt = async (context, { receipt }) => {
   await context.asCaller((inside) => spendOwn(inside, 'receiptChecks'));
-  const purchase = await context.receiptCheck.verify(receipt);
+  const purchase = await askStore(context, receipt);
   if (!purchase) throw fieldRefusal('receipt', 'The store doesn’t recognise that purchase.');
 
   return context.asCaller(async (inside) => {
     const id = receipts.idOf(purchase);
-    // Once its buyer's account is deleted, a purchase goes to the first account that restores it.
+    // A purchase with no buyer, or whose buyer's account is deleted, goes to the first to restore it.
     const [claim, buyer] = await Promise.all([
       receipts.get(inside, id),
-      users.get(inside, purchase.accountId),
+      purchase.accountId ? users.get(inside, purchase.accountId) : null,
     ]);
     const ownerId = claim?.userId ?? buyer?.id ?? inside.caller.id;
     if (ownerId !== inside.caller.id) {
@@ -48,11 +61,16 @@ export const redeemReceipt = async (context, { receipt }) => {
   });
 };
 
-const checkAgain = async (context, { id, userId, receipt }) => {
+const checkAgain = async (context, { id, userId, receipt, expiresAt }) => {
   const purchase = await context.receiptCheck.verify(receipt);
   await transact(context, async (inside) => {
-    const member = await users.get(inside, userId);
+    const [member, stored] = await Promise.all([
+      users.get(inside, userId),
+      receipts.get(inside, id),
+    ]);
     if (!member || member.status === 'deleted') return;
+    // The app may have reported a renewal or a refund while the store was answering.
+    if (stored?.expiresAt !== expiresAt) return;
     await recordPurchase(inside, member, {
       id,
       receipt,

@@ -1,13 +1,15 @@
 import { randomInt } from 'node:crypto';
+import { isIPv6 } from 'node:net';
 
 import { DAY } from '@sevenish/domain/durations';
 import { CODE } from '@sevenish/domain/limits';
-import { fieldRefusal, Refusal } from '@sevenish/domain/refusal';
+import { fieldRefusal } from '@sevenish/domain/refusal';
 import { describeWait } from '@sevenish/domain/words';
 
-import { logFault, transact } from '../context.js';
+import { transact } from '../context.js';
 import { issueToken, openAccount } from './account.js';
 import { keyedHash } from './keyedHash.js';
+import { outageRefusal } from './outage.js';
 import { refund, spend, waitRefusal } from './rates.js';
 import codes from '../models/codes.js';
 
@@ -31,6 +33,14 @@ const lockedOut = (context, until) => waitRefusal(context, 'Too many wrong codes
 const wrongCode = () => fieldRefusal('code', 'That code isn’t right. Check it and try again.');
 const expiredCode = () => fieldRefusal('code', 'That code has expired. Ask for a new one.');
 
+// One home or phone holds a whole /64 of IPv6 addresses, so it is the network that is counted.
+const networkOf = (address) => {
+  if (!isIPv6(address) || address.includes('.')) return address;
+  const [head, tail = []] = address.split('::').map((part) => part.split(':').filter(Boolean));
+  const zeros = Array(8 - head.length - tail.length).fill('0');
+  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+};
+
 const deliver = ({ mail, sms }, { channel, target }, code) => {
   const text = `Your Sevenish code is ${code}. It works for ${describeWait(CODE.lifetime)}. Don't share it.`;
   return channel === 'sms'
@@ -46,7 +56,8 @@ export const requestCode = async (context, { phoneOrEmail: contact }) => {
   }
 
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
-  const [contactKey, addressKey] = [target, context.address].map((who) => keyedHash(context, who));
+  const contactKey = keyedHash(context, target);
+  const addressKey = keyedHash(context, networkOf(context.address));
   const uses = {
     contactCodesHourly: contactKey,
     contactCodesDaily: contactKey,
@@ -72,10 +83,9 @@ export const requestCode = async (context, { phoneOrEmail: contact }) => {
       await refund(inside, uses);
       codes.save(inside, { ...(await readRecord(inside, target)), ...earlier });
     });
-    if (error instanceof Refusal) throw error;
-    logFault('A code was not delivered', error);
-    throw new Refusal(
-      'unavailable',
+    throw outageRefusal(
+      error,
+      'A code was not delivered',
       'We couldn’t send your code. Check what you typed and try again.',
     );
   }
