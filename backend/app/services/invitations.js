@@ -33,10 +33,11 @@ const saveWithProposal = (context, invitation) => {
 };
 
 const requireRoomFor = (context, personId, myTies) => {
-  const tie = myTies.invitations.find((one) => one.personId === personId);
-  if (tie?.state === 'declined')
-    throw waitRefusal(context, 'They passed on your last invitation.', tie.until);
-  if (tie) throw new Refusal('conflict', 'You two already have an open invitation.');
+  const ofPair = myTies.invitations.filter((tie) => tie.personId === personId);
+  if (ofPair.some(({ state }) => state !== 'declined'))
+    throw new Refusal('conflict', 'You two already have an open invitation.');
+  if (ofPair.length > 0)
+    throw waitRefusal(context, 'They passed on your last invitation.', ofPair[0].until);
 
   const sent = myTies.invitations.filter(({ state }) => state === 'sent');
   if (sent.length >= INVITATION.maxOpenForFree && !hasPremium(context.caller, context.now)) {

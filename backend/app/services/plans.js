@@ -10,7 +10,8 @@ const replacePlans = (context, before, after) => {
     .filter((plan) => !after.some(({ id }) => id === plan.id))
     .forEach(({ id }) => plans.remove(context, id));
   after.filter((plan) => !before.includes(plan)).forEach((plan) => plans.save(context, plan));
-  return updateListing(context, context.caller.id, { plans: after });
+  const oldestFirst = after.toSorted((one, other) => one.createdAt - other.createdAt);
+  return updateListing(context, context.caller.id, { plans: oldestFirst });
 };
 
 export const tickPlans = async (context, { templateIds }) => {

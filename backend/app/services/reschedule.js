@@ -8,15 +8,15 @@ const step =
   (rule, kind) =>
   async (context, { meetingId, ...input }) => {
     const stored = await readOwnMeeting(context, meetingId);
-    if (input.requestId) {
-      if (stored.proposal?.id === input.requestId) return;
+    const { proposalIds = [] } = stored;
+    if (proposalIds.includes(input.requestId)) return;
+
+    const meeting = rule(stored, { ...input, userId: context.caller.id }, context.now);
+    if (meeting.proposal) {
       await spendOwn(context, 'proposals');
+      meeting.proposalIds = [...proposalIds, meeting.proposal.id];
     }
-    await saveAndTellPartner(
-      context,
-      rule(stored, { ...input, userId: context.caller.id }, context.now),
-      kind,
-    );
+    await saveAndTellPartner(context, meeting, kind);
   };
 
 export const requestMove = (context, input) => {
