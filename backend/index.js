@@ -9,7 +9,12 @@ import { createSmtpMail } from './app/providers/smtpMail.js';
 import { readSettings, SECRETS } from './app/settings.js';
 import { createOperatorProviders, OPERATOR_SECRETS } from './operator.js';
 
-setGlobalOptions({ region: 'us-central1', secrets: [...SECRETS, ...OPERATOR_SECRETS] });
+setGlobalOptions({
+  region: 'us-central1',
+  // A process takes 100 MB to load and serves up to 80 calls at once: tight in the default 256 MiB.
+  memory: '512MiB',
+  secrets: [...SECRETS, ...OPERATOR_SECRETS],
+});
 
 export const {
   requestCode,

@@ -1,4 +1,5 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createContext } from './context.js';
@@ -18,6 +19,17 @@ import { perform, performFrom } from './routes/perform.js';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
+// Other faults are logged without their message. This one's names the setting or method to supply.
+const startUp = (loadDependencies) => {
+  try {
+    const { providers, ...rest } = loadDependencies();
+    return { ...rest, ...checkProviders(providers) };
+  } catch (error) {
+    logger.write({ severity: 'CRITICAL', message: `The backend cannot start. ${error.message}` });
+    throw error;
+  }
+};
+
 /**
  * Builds every Cloud Function.
  *
@@ -26,10 +38,7 @@ const JOB_TIMEOUT_SECONDS = 540;
 export const createBackend = (loadDependencies) => {
   let dependencies;
   const newContext = () => {
-    if (!dependencies) {
-      const { providers, ...rest } = loadDependencies();
-      dependencies = { ...rest, ...checkProviders(providers) };
-    }
+    dependencies ??= startUp(loadDependencies);
     return createContext(dependencies);
   };
 

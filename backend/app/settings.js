@@ -1,5 +1,6 @@
 import { contactSchema } from '@sevenish/domain/contact';
 import { SECOND } from '@sevenish/domain/durations';
+import metro from '@sevenish/domain/metro/area';
 import * as z from 'zod';
 
 /** Kept in Secret Manager. env.template describes these and all the other settings. */
@@ -8,13 +9,19 @@ export const SECRETS = ['HASH_KEY', 'SMTP_URL', 'SMS_AUTHORIZATION'];
 // Well inside the time that the app waits, so that it hears of a failure.
 const DELIVERY_TIMEOUT = 8 * SECOND;
 
-const text = z.string().min(1);
+const text = z.string().trim().min(1);
 
 const required = z.object({
-  HASH_KEY: z.string().min(32),
+  HASH_KEY: text.min(32),
   FIRST_MODERATOR: contactSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: text,
+  MAIL_FROM: text.includes('@'),
+  SMS_COUNTRIES: z
+    .string()
+    .toUpperCase()
+    .default('')
+    .transform((list) => list.match(/[^,\s]+/g) ?? [metro.country])
+    .pipe(z.array(z.string().regex(/^[A-Z]{2}$/))),
 });
 
 const withSms = required.extend({
@@ -24,11 +31,6 @@ const withSms = required.extend({
   SMS_TO_FIELD: text,
   SMS_TEXT_FIELD: text,
   SMS_EXTRA_FIELDS: z.string().default(''),
-  SMS_COUNTRIES: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{2}([, ]+[A-Z]{2})*$/),
 });
 
 export const readSettings = (env) => {
@@ -41,7 +43,7 @@ export const readSettings = (env) => {
   return {
     hashKey: data.HASH_KEY,
     firstModerator: data.FIRST_MODERATOR.target,
-    smsCountries: data.SMS_COUNTRIES?.split(/[, ]+/) ?? [],
+    smsCountries: data.SMS_COUNTRIES,
     smtp: { url: data.SMTP_URL, from: data.MAIL_FROM, timeout: DELIVERY_TIMEOUT },
     smsGateway: data.SMS_URL && {
       url: data.SMS_URL,

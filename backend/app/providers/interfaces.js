@@ -1,7 +1,8 @@
 import { checkInterfaces } from '@sevenish/domain/interfaces';
 
 /**
- * Each method rejects when it fails. test/contracts holds the test that an implementation must pass.
+ * Each method rejects when it fails, and gives up within a few seconds, because a member is waiting.
+ * test/contracts holds the test that an implementation must pass.
  *
  * @typedef {object} Mail
  * @property {(mail: { to: string, subject: string, text: string }) => Promise<void>} send
@@ -17,14 +18,14 @@ import { checkInterfaces } from '@sevenish/domain/interfaces';
  * @typedef {object} PushPayload
  * @property {string} body
  * @property {{ kind: string, targetId: string }} data For the app, when the member taps.
- * @property {{ token: string, platform: string }[]} devices
+ * @property {{ token: string, platform: string }[]} devices Can be empty, or hold a dead token.
  *
  * @typedef {object} PushSender
  * @property {(userId: string, type: string, payload: PushPayload) => Promise<void>} send
  *
  * @typedef {object} Purchase
  * @property {string} purchaseId The same through every renewal.
- * @property {string} accountId The user id that the app gave the store when buying.
+ * @property {?string} accountId The user id that the app gave the store. Null if bought outside it.
  * @property {number} expiresAt As the store sees it now: in the past after a refund.
  *
  * @typedef {object} ReceiptCheck

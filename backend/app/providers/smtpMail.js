@@ -8,6 +8,7 @@ export const createSmtpMail = ({ url, from, timeout }) => ({
     const { default: nodemailer } = await import('nodemailer');
     const transport = nodemailer.createTransport({
       url,
+      dnsTimeout: timeout,
       connectionTimeout: timeout,
       greetingTimeout: timeout,
       socketTimeout: timeout,

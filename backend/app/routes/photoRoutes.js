@@ -4,8 +4,8 @@ import { noInput } from './input.js';
 import { listOwnPhotos, removePhoto, reorderPhotos, uploadPhoto } from '../services/photos.js';
 
 export default {
-  // A 50-megapixel photo can take 200 MB to decode.
-  options: { memory: '1GiB', concurrency: 4 },
+  // An interlaced photo of 50 megapixels takes up to 450 MB to decode.
+  options: { memory: '2GiB', concurrency: 3 },
   actions: {
     list: { access: 'adult', input: noInput, run: listOwnPhotos },
     upload: { access: 'adult', input: uploadInput, run: uploadPhoto },
