@@ -115,6 +115,13 @@ describe('signing in with a code', () => {
     assert.match(fields.phoneOrEmail, /can’t text that country/);
   });
 
+  it('says that texts are not available when there is no gateway', () =>
+    refused(
+      atTheDoor({ providers: { sms: undefined } }).request('312 555 0142'),
+      'unavailable',
+      /by text is not available/,
+    ));
+
   it('says so when delivery fails, and uses up neither the wait nor the allowance', async () => {
     const { world, request } = atTheDoor({
       providers: { mail: { send: () => Promise.reject(new Error('down')) } },
