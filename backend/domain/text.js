@@ -38,14 +38,20 @@ export const plainCharacters = (text) =>
     .replace(/\p{Nd}/gu, valueOfDigit)
     .trim();
 
+// Far longer text is refused uncleaned, because normalising a long run of accents takes minutes.
+const MAX_UNCLEANED = 5000;
+
 const bounded =
   (clean) =>
-  ({ min = 0, max }) =>
-    z
+  ({ min = 0, max }) => {
+    const tooLong = `Keep it to ${max} characters.`;
+    return z
       .string()
+      .max(MAX_UNCLEANED, { error: tooLong, abort: true })
       .overwrite(clean)
       .refine((text) => visiblePart(text).length >= min, `Use at least ${min} characters.`)
-      .refine((text) => text.length <= max, `Keep it to ${max} characters.`);
+      .refine((text) => text.length <= max, tooLong);
+  };
 
 export const lineSchema = bounded(cleanLine);
 export const paragraphSchema = bounded(cleanText);

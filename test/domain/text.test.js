@@ -82,6 +82,12 @@ describe('lengths', () => {
     assert.equal(bio.parse('e\u0301'.repeat(300)), 'é'.repeat(300));
   });
 
+  it('refuse a huge text before any work is spent on it', ({ mock }) => {
+    const normalize = mock.method(String.prototype, 'normalize');
+    assert.match(problemWith(bio, `a${'\u0301\u0316'.repeat(5000)}`), /300/);
+    assert.equal(normalize.mock.callCount(), 0);
+  });
+
   it('allow one to ten interests', () => {
     assert.match(problemWith(interests, []), /at least one/);
     assert.deepEqual(interests.parse(['Art', 'Art']), ['Art']);
