@@ -80,13 +80,13 @@ export const cancelMeeting = async (context, { meetingId }) => {
  */
 export const callOff = async (context, stored, leaverId) => {
   const meeting = rules.meetingAt(stored, context.now);
-  if (!rules.isUpcoming(meeting)) return { meeting, wasUpcoming: false };
+  if (!rules.isUpcoming(meeting)) return { meeting };
   await notify(context, {
     userId: partnerIn(meeting, leaverId),
     kind: 'meetingCancelled',
     targetId: meeting.id,
   });
-  return { meeting: rules.cancel(meeting, context.now), wasUpcoming: true };
+  return { meeting: rules.cancel(meeting, context.now) };
 };
 
 export const advanceMeetings = (context) =>
