@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 /**
@@ -27,6 +28,27 @@ export const logFault = (event, error) =>
     fault: { name: error?.name, code: error?.code, stack: error?.stack?.match(/^ +at .*$/gm) },
   });
 
+const attempt = async (context, transaction, work) => {
+  const writes = [];
+  const effects = [];
+  const result = await work({
+    ...context,
+    transaction,
+    write: (write) => writes.push(write),
+    afterCommit: (name, effect) => effects.push({ name, effect }),
+  });
+  writes.forEach((write) => write(transaction));
+  return { result, effects };
+};
+
+// When one of several parallel reads loses a lock, another may report first that the transaction
+// is closed. The SDK tries again only if it hears of the abort.
+const retryIfClosed = (error) => {
+  const isClosed =
+    error.code === GrpcStatus.INVALID_ARGUMENT && /transaction.*closed/i.test(error.message);
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+};
+
 /**
  * Runs `work` in one transaction. Its writes wait until it returns, so services may call each other
  * in any order, but a read never sees an earlier write of the same transaction.
@@ -34,18 +56,7 @@ export const logFault = (event, error) =>
  */
 export const transact = async (context, work) => {
   const { result, effects } = await context.firestore.runTransaction(
-    async (transaction) => {
-      const writes = [];
-      const effects = [];
-      const result = await work({
-        ...context,
-        transaction,
-        write: (write) => writes.push(write),
-        afterCommit: (name, effect) => effects.push({ name, effect }),
-      });
-      writes.forEach((write) => write(transaction));
-      return { result, effects };
-    },
+    (transaction) => attempt(context, transaction, work).catch(retryIfClosed),
     { maxAttempts: MAX_ATTEMPTS },
   );
 
