@@ -1,4 +1,5 @@
 import { cancelIfOpen } from '@sevenish/domain/invitations';
+import { endOf } from '@sevenish/domain/meetings';
 import { pairIdOf } from '@sevenish/domain/pair';
 import { personGone } from '@sevenish/domain/refusal';
 
@@ -21,6 +22,12 @@ export const requireOtherMember = async (context, personId) => {
   if (!user?.isSetUp || personId === context.caller.id) throw personGone();
 };
 
+/** Removes a notification, unless it says that the leaver cancelled a date: that stays, nameless. */
+export const withdrawNews = (context, { id, kind, actorId }, leaverId) =>
+  kind === 'meetingCancelled' && actorId === leaverId
+    ? notifications.update(context, id, { actorId: null })
+    : notifications.remove(context, id);
+
 const separate = async (context, { blockerId, blockedId }) => {
   const pairId = pairIdOf(blockerId, blockedId);
   const [pairInvitations, pairMeetings, conversation, ...news] = await Promise.all([
@@ -31,14 +38,16 @@ const separate = async (context, { blockerId, blockedId }) => {
     notifications.find(context, notifications.between(blockedId, blockerId)),
   ]);
 
-  news.flat().forEach(({ id }) => notifications.remove(context, id));
+  news.flat().forEach((notification) => withdrawNews(context, notification, blockerId));
   if (conversation) closeConversation(context, conversation, 'block');
   for (const invitation of pairInvitations) {
     saveInvitation(context, { ...cancelIfOpen(invitation, context.now), visibleTo: [] });
   }
   for (const stored of pairMeetings) {
-    const { meeting, wasUpcoming } = await callOff(context, stored, blockerId);
-    saveMeeting(context, { ...meeting, visibleTo: wasUpcoming ? [blockedId] : [] });
+    const { meeting } = await callOff(context, stored, blockerId);
+    // Even if it was cancelled before the block: the other person may not have seen that yet.
+    const mayTurnUp = endOf(meeting) > context.now ? meeting.visibleTo : [];
+    saveMeeting(context, { ...meeting, visibleTo: mayTurnUp.filter((id) => id !== blockerId) });
   }
   await Promise.all([blockerId, blockedId].map((userId) => refreshPeopleOf(context, userId)));
 };
