@@ -18,6 +18,9 @@ export const defineCollection = (path) => {
     return snapshots.map(toRecord);
   };
 
+  const find = async (context, narrow) =>
+    (await run(context, narrow(collection(context)))).docs.map(toRecord);
+
   const remove = (context, id) => context.write((batch) => batch.delete(ref(context, id)));
 
   /** Visits all that a query finds, a page at a time and outside any transaction. */
@@ -34,19 +37,24 @@ export const defineCollection = (path) => {
   return {
     getMany,
     get: async (context, id, fieldMask) => (await getMany(context, [id], fieldMask))[0],
-    find: async (context, narrow) =>
-      (await run(context, narrow(collection(context)))).docs.map(toRecord),
+    find,
     count: async (context, narrow) =>
       (await run(context, narrow(collection(context)).count())).data().count,
 
-    /** One page of a query, starting after the document with the id `after`. */
-    page: async (context, narrow, { after, size }) => {
-      const query = narrow(collection(context)).limit(size);
-      const last = after && (await ref(context, after).get());
-      const items = (await (last?.exists ? query.startAfter(last) : query).get()).docs.map(
-        toRecord,
-      );
-      return { items, next: items.length === size ? items.at(-1).id : null };
+    /**
+     * One page of a query, after the document with the id `after`, or from the top if that has gone.
+     * Neither the page's length nor `next` betrays a record that `isHidden`.
+     */
+    page: async (context, narrow, { after, size, isHidden = () => false }) => {
+      const query = narrow(collection(context)).limit(size + 1);
+      const shown = [];
+      let last = after && (await ref(context, after).get());
+      do {
+        const { docs } = await (last?.exists ? query.startAfter(last) : query).get();
+        shown.push(...docs.map(toRecord).filter((record) => !isHidden(record)));
+        last = docs[size];
+      } while (last && shown.length <= size);
+      return { items: shown.slice(0, size), next: shown.length > size ? shown[size - 1].id : null };
     },
 
     save: (context, record) =>
@@ -58,10 +66,18 @@ export const defineCollection = (path) => {
     remove,
 
     eachPage,
-    removeAll: (context, narrow) =>
-      eachPage(context, narrow, (records) =>
-        transact(context, (inside) => records.forEach(({ id }) => remove(inside, id))),
-      ),
+
+    /** Finds and removes in one transaction, so that a record renewed meanwhile is spared. */
+    removeAll: async (context, narrow) => {
+      let removed;
+      do {
+        removed = await transact(context, async (inside) => {
+          const records = await find(inside, (query) => narrow(query).limit(PAGE));
+          records.forEach(({ id }) => remove(inside, id));
+          return records.length;
+        });
+      } while (removed === PAGE);
+    },
 
     /**
      * Gives each record that a query finds a transaction of its own, in which it is read again.

@@ -7,6 +7,7 @@ const collection = defineCollection('moderationLog');
 export default {
   ...collection,
   newestFirst: (query) => query.orderBy('createdAt', 'desc'),
+  concernsReport: ({ decision }) => decision.startsWith('report'),
 
   add: (context, decision, subjectId, reason = null) =>
     collection.save(context, {

@@ -17,17 +17,15 @@ export const listDecisions = (context, { after }) =>
     collection: moderationLog,
     narrow: moderationLog.newestFirst,
     after,
+    isHidden: (entry) =>
+      entry.subjectId === context.caller.id && moderationLog.concernsReport(entry),
     memberIdsOf: ({ moderatorId, subjectId }) => [moderatorId, subjectId],
-    present: ({ id, moderatorId, subjectId, decision, reason, createdAt }, nameOf) => {
-      const isReportOnCaller = subjectId === context.caller.id && decision.startsWith('report');
-      if (isReportOnCaller) return null;
-      return {
-        id,
-        decision,
-        reason,
-        createdAt,
-        moderatorName: nameOf(moderatorId),
-        subjectName: nameOf(subjectId),
-      };
-    },
+    present: ({ id, moderatorId, subjectId, decision, reason, createdAt }, nameOf) => ({
+      id,
+      decision,
+      reason,
+      createdAt,
+      moderatorName: nameOf(moderatorId),
+      subjectName: nameOf(subjectId),
+    }),
   });

@@ -6,15 +6,21 @@ import listings from '../../models/listings.js';
 export const alreadyDecided = () => new Refusal('conflict', 'This has already been decided.');
 
 /**
- * One page of a moderators' list. `present` turns a record into a row, or into null to leave it out,
- * and is given the names of the members that `memberIdsOf` finds in it.
+ * One page of a moderators' list. `present` turns a record into a row, and is given the names of
+ * the members that `memberIdsOf` finds in it.
  */
-export const queuePage = async (context, { collection, narrow, after, memberIdsOf, present }) => {
-  const { items, next } = await collection.page(context, narrow, { after, size: PAGE_SIZE });
+export const queuePage = async (
+  context,
+  { collection, narrow, after, isHidden, memberIdsOf, present },
+) => {
+  const { items, next } = await collection.page(context, narrow, {
+    after,
+    size: PAGE_SIZE,
+    isHidden,
+  });
   const members = await listings.getMany(context, [
     ...new Set(items.flatMap(memberIdsOf).filter(Boolean)),
   ]);
   const nameOf = (userId) => members.find((member) => member?.id === userId)?.displayName || null;
-  const rows = await Promise.all(items.map((item) => present(item, nameOf)));
-  return { items: rows.filter(Boolean), next };
+  return { items: await Promise.all(items.map((item) => present(item, nameOf))), next };
 };

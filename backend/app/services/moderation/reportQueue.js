@@ -31,11 +31,9 @@ export const listWaitingReports = (context, { after }) =>
     collection: reports,
     narrow: reports.waiting,
     after,
+    isHidden: (report) => isAboutCaller(context, report),
     memberIdsOf: ({ reportedId }) => [reportedId],
-    present: (report, nameOf) =>
-      isAboutCaller(context, report)
-        ? null
-        : { ...summaryOf(report), displayName: nameOf(report.reportedId) },
+    present: (report, nameOf) => ({ ...summaryOf(report), displayName: nameOf(report.reportedId) }),
   });
 
 export const getReport = async (context, { reportId }) => {

@@ -4,25 +4,31 @@ import { fieldRefusal, Refusal } from '@sevenish/domain/refusal';
 import { having } from '../../models/collection.js';
 import moderationLog from '../../models/moderationLog.js';
 import users from '../../models/users.js';
-import { requireActive } from '../people.js';
+import { ignoreAuthError } from '../account.js';
 import { alreadyDecided, queuePage } from './queuePage.js';
 
+// Whoever has no Auth user gets their claim when they next sign in.
+const setClaim = ({ auth }, userId, role) =>
+  auth.setCustomUserClaims(userId, { role }).catch(ignoreAuthError('auth/user-not-found'));
+
+const requireMemberWith = async (context, { target }) => {
+  const user = await users.findByContact(context, target);
+  if (standingOf(user) === 'member') return user;
+  throw fieldRefusal(
+    'phoneOrEmail',
+    'No member signs in with that. Ask them to finish signing up first.',
+  );
+};
+
 export const grantRole = async (context, { phoneOrEmail }) => {
-  const user = await users.findByContact(context, phoneOrEmail.target);
-  if (standingOf(user) !== 'member') {
-    throw fieldRefusal(
-      'phoneOrEmail',
-      'No member signs in with that. Ask them to finish signing up first.',
-    );
-  }
   // The claim goes first: their app asks for a new token as soon as it sees the stored role.
-  await context.auth.setCustomUserClaims(user.id, { role: 'moderator' });
-  if (user.role === 'moderator') return;
+  await setClaim(context, (await requireMemberWith(context, phoneOrEmail)).id, 'moderator');
 
   await context.asCaller(async (inside) => {
-    await requireActive(inside, user.id);
-    users.update(inside, user.id, { role: 'moderator' });
-    moderationLog.add(inside, 'roleGranted', user.id);
+    const { id, role } = await requireMemberWith(inside, phoneOrEmail);
+    if (role === 'moderator') return;
+    users.update(inside, id, { role: 'moderator' });
+    moderationLog.add(inside, 'roleGranted', id);
   });
 };
 
@@ -34,9 +40,7 @@ export const revokeRole = async (context, { personId }) => {
 
   users.update(context, personId, { role: 'member' });
   moderationLog.add(context, 'roleRevoked', personId);
-  context.afterCommit('Removing a claim', ({ auth }) =>
-    auth.setCustomUserClaims(personId, { role: 'member' }),
-  );
+  context.afterCommit('Removing a claim', (after) => setClaim(after, personId, 'member'));
 };
 
 export const listModerators = (context, { after }) =>

@@ -2,11 +2,12 @@ import { cancelIfOpen } from '@sevenish/domain/invitations';
 import { partnerIn } from '@sevenish/domain/pair';
 import { personGone, Refusal } from '@sevenish/domain/refusal';
 
-import { having, involving } from '../../models/collection.js';
+import { having, involving, ownedBy } from '../../models/collection.js';
 import conversations from '../../models/conversations.js';
 import invitations from '../../models/invitations.js';
 import meetings from '../../models/meetings.js';
 import moderationLog from '../../models/moderationLog.js';
+import pushTokens from '../../models/pushTokens.js';
 import users from '../../models/users.js';
 import { startChore } from '../chores.js';
 import { closeConversation, openConversation } from '../conversations.js';
@@ -77,6 +78,9 @@ export const suspend = async (context, { personId, reason }) => {
   if (user?.status !== 'active') throw personGone();
 
   await changeStatus(context, user, 'suspended', reason);
+  // From now on the rules would not let their app remove these at sign-out.
+  const phones = await pushTokens.find(context, ownedBy(personId));
+  phones.forEach(({ id }) => pushTokens.remove(context, id));
   moderationLog.add(context, 'suspended', personId, reason);
   startChore(context, applySuspension, { userId: personId });
 };
