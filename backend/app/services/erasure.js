@@ -3,7 +3,10 @@ import { CUSTOM_KIND } from '@sevenish/domain/plans';
 
 import { transact } from '../context.js';
 import { ignoreAuthError } from './account.js';
+import { withdrawNews } from './blocks.js';
+import { startChore } from './chores.js';
 import { closeConversation } from './conversations.js';
+import { purgeFromIndex } from './indexUpkeep.js';
 import { callOff, saveMeeting } from './meetings.js';
 import { refreshPeopleOf } from './people.js';
 import { removeFiles } from './photos.js';
@@ -30,8 +33,9 @@ const NAMELESS_PLAN = { id: CUSTOM_KIND, kind: CUSTOM_KIND, title: 'A date' };
 
 const leaveMeetings = (context, userId) =>
   meetings.changeEach(context, involving(userId), async (inside, stored) => {
+    if (!partnerIn(stored, userId)) return meetings.remove(inside, stored.id);
     const { meeting } = await callOff(inside, stored, userId);
-    saveMeeting(inside, {
+    return saveMeeting(inside, {
       ...meeting,
       plan: meeting.plan.kind === CUSTOM_KIND ? NAMELESS_PLAN : meeting.plan,
       userIds: meeting.userIds.map((id) => (id === userId ? null : id)),
@@ -63,11 +67,19 @@ const removeChats = async (context, userId) => {
   await conversations.removeAll(context, involving(userId));
 };
 
-const removePhotos = async (context, userId) => {
-  const own = await photos.of(context, userId);
-  await removeFiles.run(context, { keys: own.flatMap(photos.keysOf) });
-  await photos.removeAll(context, ownedBy(userId));
-};
+// The files are a chore of their own, so that a MediaStore that is down keeps no photo in the queue.
+const removePhotos = (context, userId) =>
+  transact(context, async (inside) => {
+    const own = await photos.of(inside, userId);
+    own.forEach(({ id }) => photos.remove(inside, id));
+    if (own.length > 0) startChore(inside, removeFiles, { keys: own.flatMap(photos.keysOf) });
+  });
+
+const leaveNotifications = (context, userId) =>
+  transact(context, async (inside) => {
+    const caused = await notifications.find(inside, having('actorId', userId));
+    caused.forEach((notification) => withdrawNews(inside, notification, userId));
+  });
 
 const removeBlocks = async (context, userId) => {
   for (const side of ['blockerId', 'blockedId']) {
@@ -93,7 +105,6 @@ const removeOwnRecords = async (context, userId) => {
   for (const collection of [plans, pushTokens, receipts, counters, notifications]) {
     await collection.removeAll(context, ownedBy(userId));
   }
-  await notifications.removeAll(context, having('actorId', userId));
   await transact(context, (inside) =>
     [profiles, skips].forEach((own) => own.remove(inside, userId)),
   );
@@ -102,23 +113,27 @@ const removeOwnRecords = async (context, userId) => {
 const removeSignIn = ({ auth }, userId) =>
   auth.deleteUser(userId).catch(ignoreAuthError('auth/user-not-found'));
 
-// Each step finds its own work, so that all can run again after a failure in any.
+// Each step finds its own work, so a failure in one holds up no other, and all can run again.
 const STEPS = [
   leaveMeetings,
   removeInvitations,
   removeChats,
+  removePhotos,
+  leaveNotifications,
   removeBlocks,
   anonymiseModeration,
   removeOwnRecords,
+  purgeFromIndex,
   removeSignIn,
-  removePhotos,
 ];
 
 /** @type {import('./chores.js').Chore} */
 export const eraseMember = {
   kind: 'eraseMember',
   run: async (context, { userId }) => {
-    for (const step of STEPS) await step(context, userId);
+    const failures = [];
+    for (const step of STEPS) await step(context, userId).catch((error) => failures.push(error));
+    if (failures.length > 0) throw failures[0];
     await transact(context, (inside) => [ties, users].forEach((own) => own.remove(inside, userId)));
   },
 };
