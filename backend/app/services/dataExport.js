@@ -8,6 +8,7 @@ import conversations from '../models/conversations.js';
 import invitations from '../models/invitations.js';
 import meetings from '../models/meetings.js';
 import messages from '../models/messages.js';
+import moderationLog from '../models/moderationLog.js';
 import notifications from '../models/notifications.js';
 import plans from '../models/plans.js';
 import profiles from '../models/profiles.js';
@@ -45,6 +46,11 @@ const ownMessages = async (context, userId) =>
     })),
   );
 
+const decisionsAbout = async (context, userId) =>
+  (await moderationLog.find(context, having('subjectId', userId)))
+    .filter((entry) => !moderationLog.concernsReport(entry))
+    .map(pick('decision reason createdAt'));
+
 const SECTIONS = {
   account: ({ caller }) =>
     pick(
@@ -68,6 +74,7 @@ const SECTIONS = {
     (userId) => having('reporterId', userId),
     'reportedId reason text createdAt',
   ),
+  moderation: decisionsAbout,
   notifications: listOf(notifications, ownedBy, 'kind createdAt readAt'),
   phones: listOf(pushTokens, ownedBy, 'platform token'),
   purchases: listOf(receipts, ownedBy, 'expiresAt'),
