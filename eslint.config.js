@@ -67,7 +67,7 @@ export default [
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], process: 'readonly' },
+      globals: { ...globals['shared-node-browser'], process: 'readonly', requestAnimationFrame: 'readonly' },
     },
     settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules'] },
     rules: {
@@ -79,6 +79,7 @@ export default [
       'import/default': 'error',
     },
   },
+  { files: ['{dev/app,mobile}/*.config.js'], languageOptions: { globals: globals.node } },
   { files: ['**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['backend/domain/**'],

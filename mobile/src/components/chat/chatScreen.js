@@ -1,0 +1,53 @@
+import ChatHeader from './components/chatHeader';
+import ChatMeeting from './components/chatMeeting';
+import Composer from './components/composer';
+import MessageList from './components/messageList';
+import QuickReplies from './components/quickReplies';
+import { useChat } from './hooks/useChat';
+import { useUpcomingMeetings } from '../meetings/hooks/useMeetings';
+import Button from '../ui/button';
+import Hint from '../ui/hint';
+import Inset from '../ui/inset';
+import Pending from '../ui/pending';
+import Screen from '../ui/screen';
+
+const ChatScreen = ({ route, navigation }) => {
+  const { personId } = route.params;
+  const { conversationId, conversation, isClosed, query, messages, showEarlier } =
+    useChat(personId);
+  const { upcoming, myTurn } = useUpcomingMeetings();
+  const meeting = [...myTurn, ...upcoming].find(({ userIds }) => userIds.includes(personId));
+
+  const footer = isClosed ? (
+    <Hint icon="lock-closed">This chat is closed.</Hint>
+  ) : (
+    <>
+      {meeting && <QuickReplies meeting={meeting} conversationId={conversationId} />}
+      <Composer conversationId={conversationId} />
+    </>
+  );
+
+  return (
+    <Screen layout="fixed" header={<ChatHeader personId={personId} />} footer={footer}>
+      {meeting && <ChatMeeting key={meeting.id} meeting={meeting} />}
+      {!meeting && conversation && (
+        <Inset>
+          <Button
+            kind="link"
+            isSmall
+            icon="calendar-outline"
+            label="Plan a date"
+            onPress={() => navigation.navigate('Invite', { personId })}
+          />
+        </Inset>
+      )}
+      {query.data || messages.length > 0 ? (
+        <MessageList messages={messages} onEndReached={showEarlier} />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Screen>
+  );
+};
+
+export default ChatScreen;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { sendInvitationInput } from '@sevenish/domain/invitations';
+import { openPlansOf, toPlan } from '@sevenish/domain/plans';
+
+import { useSendInvitationMutation } from '../../../store/invitations';
+import { useOwnPlansQuery } from '../../../store/profile';
+import { useAccount } from '../../auth/hooks/useAccount';
+import { useCommonGround } from '../../people/hooks/useCommonGround';
+import { useActionForm } from '../../ui/hooks/useActionForm';
+import { useLeaveGuard } from '../../ui/hooks/useLeaveGuard';
+import { useNow } from '../../ui/hooks/useNow';
+import { useRequestId } from '../../ui/hooks/useRequestId';
+import { showToast } from '../../ui/toast';
+
+/** `wanted` is the plan, or the kind of plan, to start on. */
+export const useInviteForm = (person, wanted) => {
+  const navigation = useNavigation();
+  const [sendInvitation] = useSendInvitationMutation();
+  const { data: ownPlans = [] } = useOwnPlansQuery();
+
+  const theirs = useCommonGround(person).plans;
+  const mine = openPlansOf({ ...useAccount(), plans: ownPlans.map(toPlan) }, useNow());
+  const plans = [...theirs, ...mine.filter(({ id }) => !theirs.some((plan) => plan.id === id))];
+  const firstPlan = plans.find(({ id, kind }) => wanted === id || wanted === kind) ?? plans[0];
+
+  const form = useActionForm({
+    schema: sendInvitationInput,
+    defaultValues: {
+      requestId: useRequestId(),
+      personId: person.id,
+      planId: firstPlan?.id ?? '',
+      slots: [],
+      note: '',
+    },
+    onSubmit: async (input) => {
+      await sendInvitation(input).unwrap();
+      showToast(`Your invitation is on its way to ${person.displayName}.`);
+      navigation.popTo('Tabs', { screen: 'Invitations', params: { tab: 'sent' } });
+    },
+  });
+  useLeaveGuard(form.control);
+
+  return { form, plans };
+};

@@ -1,0 +1,19 @@
+import { useInvitation } from './hooks/useInvitations';
+import { useCounterInvitationMutation } from '../../store/invitations';
+import TimesSheet from '../times/components/timesSheet';
+
+const ProposeDaySheet = ({ route }) => {
+  const { invitationId, proposalId } = route.params;
+  const { invitation } = useInvitation(invitationId);
+  const [counterInvitation] = useCounterInvitationMutation();
+
+  return (
+    <TimesSheet
+      title="Propose another day"
+      subject={invitation}
+      onOffer={(offer) => counterInvitation({ invitationId, proposalId, ...offer })}
+    />
+  );
+};
+
+export default ProposeDaySheet;

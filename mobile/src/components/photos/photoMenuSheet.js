@@ -1,0 +1,45 @@
+import {
+  useOwnPhotosQuery,
+  useRemovePhotoMutation,
+  useReorderPhotosMutation,
+} from '../../store/photos';
+import Avatar from '../ui/avatar';
+import { useConfirm } from '../ui/dialog';
+import Row from '../ui/row';
+import Sheet from '../ui/sheet';
+
+const PhotoMenuSheet = ({ route, navigation }) => {
+  const { photoId } = route.params;
+  const confirm = useConfirm();
+  const { data: photos = [] } = useOwnPhotosQuery();
+  const [reorderPhotos] = useReorderPhotosMutation();
+  const [removePhoto] = useRemovePhotoMutation();
+  const index = photos.findIndex(({ id }) => id === photoId);
+
+  const moveTo = (place) => () => {
+    const photoIds = photos.map(({ id }) => id).filter((id) => id !== photoId);
+    photoIds.splice(place, 0, photoId);
+    return reorderPhotos({ photoIds }).unwrap().then(navigation.goBack);
+  };
+
+  const askToRemove = () =>
+    confirm({
+      title: 'Remove this photo?',
+      message: 'If you add it again, it will need a new approval.',
+      confirmLabel: 'Remove',
+      onConfirm: () => removePhoto({ photoId }).unwrap().then(navigation.goBack),
+    });
+
+  return (
+    <Sheet title="This photo" leading={<Avatar url={photos[index]?.smallUrl} />}>
+      {index > 0 && <Row icon="star" title="Make it my first photo" onPress={moveTo(0)} />}
+      {index > 1 && <Row icon="arrow-back" title="Move earlier" onPress={moveTo(index - 1)} />}
+      {index < photos.length - 1 && (
+        <Row icon="arrow-forward" title="Move later" onPress={moveTo(index + 1)} />
+      )}
+      <Row icon="trash" title="Remove photo" titleColor="danger" onPress={askToRemove} />
+    </Sheet>
+  );
+};
+
+export default PhotoMenuSheet;

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { usePurchaseMutation, useRestorePurchaseMutation } from '../../../store/premium';
+import { useAccount } from '../../auth/hooks/useAccount';
+import { useOnChange } from '../../ui/hooks/useOnChange';
+import { showToast } from '../../ui/toast';
+
+export const usePurchase = () => {
+  const navigation = useNavigation();
+  const [purchase] = usePurchaseMutation();
+  const [restorePurchase] = useRestorePurchaseMutation();
+
+  // The stored account decides, not the store's answer, so the screen behind is already unlocked.
+  useOnChange(useAccount().isPremium, (wasPremium) => {
+    if (wasPremium) return;
+    showToast('Welcome to Premium.', { symbol: 'sparkles' });
+    navigation.goBack();
+  });
+
+  return {
+    buy: () => purchase().unwrap(),
+    restore: async () => {
+      const restored = await restorePurchase().unwrap();
+      if (!restored?.isPremium)
+        showToast('We found no current purchase to restore.', { symbol: 'information-circle' });
+    },
+  };
+};

@@ -1,0 +1,29 @@
+import { Refusal } from '@sevenish/domain/refusal';
+
+import LocationChoice from './locationChoice';
+import StepTitle from './stepTitle';
+import TemplatesField from '../../plans/components/templatesField';
+import { useTemplatesForm } from '../../plans/hooks/useTemplatesForm';
+import Submit from '../../ui/form/submit';
+import Screen from '../../ui/screen';
+
+const PlansStep = ({ profile, plans, header, onDone }) => {
+  const form = useTemplatesForm(plans, (templateIds) => {
+    if (templateIds.length === 0) throw new Refusal('invalid', 'Pick at least one plan.');
+    if (profile.lat === null)
+      throw new Refusal('invalid', 'Use your location or pick a neighbourhood.');
+    onDone();
+  });
+
+  return (
+    <Screen header={header} footer={<Submit form={form} label="Continue" />}>
+      <StepTitle title="What are you up for?">
+        People nearby see these plans and can invite you.
+      </StepTitle>
+      <LocationChoice profile={profile} />
+      <TemplatesField control={form.control} />
+    </Screen>
+  );
+};
+
+export default PlansStep;

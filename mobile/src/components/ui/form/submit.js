@@ -1,0 +1,12 @@
+import FormError from './formError';
+import Button from '../button';
+
+/** A form's button, under any refusal that belongs to no one field. */
+const Submit = ({ form, ...props }) => (
+  <>
+    <FormError control={form.control} />
+    <Button onPress={form.submit} {...props} />
+  </>
+);
+
+export default Submit;
