@@ -6,7 +6,7 @@ import { MINUTE } from '@sevenish/domain/durations';
 
 import { createLocalBackend } from './backend/localBackend.js';
 import { onInterrupt } from './launcher/child.js';
-import { ROOT, startEmulators } from './launcher/emulators.js';
+import { ROOT, startEmulators, withoutTriggers } from './launcher/emulators.js';
 import { startExpo } from './launcher/expo.js';
 import { requireEmulatorTools, requireFreePorts, stopWith } from './launcher/prerequisites.js';
 import { portsAt } from './ports.js';
@@ -64,7 +64,7 @@ const startBackend = async () => {
   const backend = createLocalBackend(setup);
   if (await isEmpty(backend)) {
     console.log('Adding sample members…');
-    await addSamples(setup);
+    await withoutTriggers(setup, () => addSamples(setup));
   }
   await serveStandIns(backend, setup);
   // The emulator never runs a scheduled function.

@@ -74,3 +74,13 @@ export const startEmulators = ({
   );
   return emulators;
 };
+
+/** For work that runs the triggers itself, on a clock of its own. */
+export const withoutTriggers = async ({ ports }, work) => {
+  const tellHub = (order) =>
+    fetch(`http://127.0.0.1:${ports.hub}/functions/${order}BackgroundTriggers`, { method: 'PUT' });
+  await tellHub('disable');
+  const result = await work();
+  await tellHub('enable');
+  return result;
+};

@@ -1,6 +1,5 @@
 import MainTabs from './mainTabs';
 import AgeGateScreen from '../components/auth/ageGateScreen';
-import OpeningScreen from '../components/auth/openingScreen';
 import SuspendedScreen from '../components/auth/suspendedScreen';
 import UnderageScreen from '../components/auth/underageScreen';
 import WelcomeScreen from '../components/auth/welcomeScreen';
@@ -60,7 +59,6 @@ const cover = (component, path) => ({
 export const SCREENS = {
   Welcome: page(WelcomeScreen, 'welcome'),
   Underage: page(UnderageScreen, 'adults-only'),
-  Opening: page(OpeningScreen, 'opening'),
   AgeGate: page(AgeGateScreen, 'birth-date'),
   Setup: page(SetupScreen, 'setup'),
   AccountMenu: sheet(AccountMenuSheet, 'account'),
@@ -111,7 +109,6 @@ const MEMBER = [
 export const STAGES = {
   signedOut: ['Welcome', 'Legal'],
   underage: ['Underage'],
-  opening: ['Opening'],
   newcomer: ['AgeGate', 'AccountMenu', 'DeleteAccount'],
   adult: ['Setup', 'Neighbourhood', 'PhotoMenu', 'AccountMenu', 'DeleteAccount'],
   suspended: ['Suspended', 'DeleteAccount'],

@@ -6,7 +6,7 @@ import { showToast } from '../components/ui/toast';
 import { signOut, useUserQuery } from '../store/account';
 import { selectWasUnderage, underageRefused } from '../store/session';
 
-/** Which set of screens the account's state leads to. Two states also end the session. */
+/** Which set of screens the account's state leads to, once known. Two states also end the session. */
 export const useStage = (userId) => {
   const dispatch = useDispatch();
   const wasUnderage = useSelector(selectWasUnderage);
@@ -20,6 +20,6 @@ export const useStage = (userId) => {
   }, [dispatch, standing]);
 
   if (!userId) return wasUnderage ? 'underage' : 'signedOut';
-  if (!standing || standing === 'deleted') return 'opening';
+  if (!standing || standing === 'deleted') return null;
   return standing === 'member' ? user.role : standing;
 };

@@ -50,7 +50,9 @@ const PlacePickerScreen = ({ route, navigation }) => {
     ? [{ title: 'Results', data: searchPlaces(sought) }]
     : startingSections(meeting, home);
   const listed = sections.flatMap(({ data }) => data);
-  const place = listed.includes(picked) ? picked : listed[0];
+  const place = listed.includes(picked)
+    ? picked
+    : (listed.find(({ id }) => id !== meeting.placeId) ?? listed[0]);
 
   const pick = (item) => {
     Keyboard.dismiss();

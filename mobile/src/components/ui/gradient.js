@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../../theme';
@@ -14,7 +15,7 @@ const Gradient = ({ style, children }) => {
       colors={[colors.primary, colors.primaryDeep]}
       start={[0, 0]}
       end={[1, 1]}
-      style={[{ padding: space(6), paddingTop: top + space(6) }, style]}
+      style={[styles.ground, { paddingTop: top + space(6) }, style]}
     >
       {isFocused && <StatusBar style="light" />}
       {children}
@@ -23,3 +24,7 @@ const Gradient = ({ style, children }) => {
 };
 
 export default Gradient;
+
+const styles = StyleSheet.create({
+  ground: { padding: space(6) },
+});

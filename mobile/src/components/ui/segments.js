@@ -30,7 +30,12 @@ const Segments = ({ segments, current, onChange }) => (
 export default Segments;
 
 const styles = StyleSheet.create({
-  track: { padding: space(0.5), borderRadius: radii.control, backgroundColor: colors.neutralTint },
+  track: {
+    marginVertical: space(2),
+    padding: space(0.5),
+    borderRadius: radii.control,
+    backgroundColor: colors.neutralTint,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -46,6 +46,7 @@ const Sheet = ({ title, leading, footer, children }) => {
         <BottomSheet
           ref={sheet}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           onClose={onDraggedShut}
           animationConfigs={SLIDE}

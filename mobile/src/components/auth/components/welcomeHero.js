@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import mark from '../../../../assets/mark.png';
-import { colors, radii, sizes, space } from '../../../theme';
+import { colors, radii, space } from '../../../theme';
 import Card from '../../ui/card';
 import Gradient from '../../ui/gradient';
 import Row from '../../ui/row';
@@ -33,7 +33,9 @@ const WelcomeHero = () => {
   return (
     <Gradient style={styles.hero}>
       <Stack row gap={3}>
-        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <View style={styles.badge}>
+          <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        </View>
         <Text variant="heading" color="onPrimary">
           Sevenish
         </Text>
@@ -63,12 +65,8 @@ export default WelcomeHero;
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: space(6), justifyContent: 'space-between' },
-  mark: {
-    width: sizes.touch,
-    height: sizes.touch,
-    borderRadius: radii.control,
-    backgroundColor: colors.onPrimary,
-  },
+  badge: { padding: space(1.5), borderRadius: radii.control, backgroundColor: colors.onPrimary },
+  mark: { width: space(8), height: space(8) },
   plans: { gap: space(3) },
   plan: { width: '79%' },
 });

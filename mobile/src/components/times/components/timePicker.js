@@ -27,7 +27,7 @@ const TimePicker = ({ now, date, usualTime, slots, onToggle }) => {
 
   if (open.length === 0) return <Text color="muted">No times are left on this day.</Text>;
   return (
-    <Strip ref={strip} role="group" aria-label="Time">
+    <Strip key={date} ref={strip} role="group" aria-label="Time">
       {open.map((choice) => (
         <Chip
           key={choice.slot}
