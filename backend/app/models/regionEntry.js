@@ -79,13 +79,20 @@ export class RegionEntry {
   }
 
   /** A region's current entries: what is packed, with the changes since. */
-  static unpack({ packed, changes }) {
+  static unpack(stored) {
+    return RegionEntry.select(stored, () => true);
+  }
+
+  /** The same, keeping only those that are wanted, so that a search holds no others in memory. */
+  static select({ packed, changes }, isWanted) {
     const changedPrefixes = new Set(Object.keys(changes).map((id) => parseInt(id.slice(0, 6), 16)));
     const entries = Object.values(changes)
       .filter(Boolean)
-      .map((bytes) => new RegionEntry(bytes));
+      .map((bytes) => new RegionEntry(bytes))
+      .filter(isWanted);
     for (let start = 0; start < packed.length; start += ENTRY_BYTES) {
       const entry = new RegionEntry(packed, start);
+      if (!isWanted(entry)) continue;
       const isReplaced = changedPrefixes.has(packed.readUIntBE(start, 3)) && entry.id in changes;
       if (!isReplaced) entries.push(entry);
     }
@@ -115,6 +122,9 @@ export class RegionEntry {
   get column() {
     return this.buffer.readInt16BE(this.start + AT.column);
   }
+  get cellKey() {
+    return this.buffer.readInt32BE(this.start + AT.row);
+  }
   get lastActiveAt() {
     return this.#number(AT.lastActiveAt, TIME_BYTES);
   }
@@ -122,7 +132,8 @@ export class RegionEntry {
     return this.#number(AT.premiumUntil, TIME_BYTES);
   }
   get birthDate() {
-    return this.#hex(AT.birthDate, 4).replace(/(.{4})(.{2})/, '$1-$2-');
+    const digits = this.#hex(AT.birthDate, 4);
+    return `${digits.slice(0, 4)}-${digits.slice(4, 6)}-${digits.slice(6)}`;
   }
   get gender() {
     return GENDER_IDS[this.#number(AT.gender) - 1] ?? null;

@@ -9,6 +9,8 @@ import { getPeople } from '../services/people.js';
 const peopleInput = z.strictObject({ personIds: z.array(z.uuid()).max(MAX_PEOPLE_PER_CALL) });
 
 export default {
+  // A search holds its regions in memory. More of them at once would not fit in 256 MB.
+  options: { concurrency: 8 },
   actions: {
     search: { access: 'member', input: searchInput, run: search },
     people: { access: 'member', input: peopleInput, run: getPeople },
