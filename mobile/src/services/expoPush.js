@@ -29,7 +29,9 @@ export const createExpoPush = () => ({
     const open = (response) => {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      const { content, trigger } = response.notification.request;
+      // On iOS, `data` is only what a push has under the key "body".
+      listener(content.data ?? trigger?.payload);
     };
     open(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(open);

@@ -21,6 +21,8 @@ export const findPosition = async ({ mayAsk }) => {
     const fix = Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
       maximumAge: 0,
+      // Android's “turn on location” dialog pauses the app, and each return would raise it again.
+      mayShowUserSettingsDialog: mayAsk,
     });
     const { coords } = await withDeadline(fix, FIX_WITHIN, noFix);
     return homeGrid.snap({ lat: coords.latitude, lng: coords.longitude });

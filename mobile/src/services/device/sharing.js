@@ -12,6 +12,6 @@ export const shareText = async (message) => {
 export const shareFile = async ({ name, mimeType, content }) => {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(content);
+  file.write(content);
   await shareAsync(file.uri, { mimeType });
 };
