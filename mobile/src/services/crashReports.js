@@ -1,12 +1,10 @@
 import * as Sentry from '@sentry/react-native';
 
-const frameOf = ({ filename, function: name, lineno, colno, in_app }) => ({
-  filename,
-  function: name,
-  lineno,
-  colno,
-  in_app,
-});
+// Sentry also reads the later lines of a message as frames. The source map gives the names back.
+const positionsIn = (frames = []) =>
+  frames
+    .filter(({ colno }) => colno !== undefined)
+    .map(({ filename, lineno, colno, in_app }) => ({ filename, lineno, colno, in_app }));
 
 /**
  * Keeps where the code failed and on what kind of phone, and nothing else: an error's message,
@@ -24,9 +22,11 @@ const keepOnlyTheFault = (event) => ({
   debug_meta: event.debug_meta,
   contexts: { os: event.contexts?.os, device: { model: event.contexts?.device?.model } },
   exception: {
-    values: event.exception?.values.map(({ type, stacktrace }) => ({
+    values: event.exception?.values.map(({ type, mechanism, stacktrace }) => ({
       type,
-      stacktrace: stacktrace && { frames: stacktrace.frames?.map(frameOf) },
+      // By this Sentry knows a fatal error, which it must save before the app is closed.
+      mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+      stacktrace: stacktrace && { frames: positionsIn(stacktrace.frames) },
     })),
   },
 });
@@ -40,6 +40,12 @@ export const startCrashReports = (dsn) => {
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     beforeSend: keepOnlyTheFault,
+    // The native SDKs' own events skip beforeSend, and carry a message and an id for the phone.
+    // The stores' consoles report native crashes and hangs instead.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
   return (error) => Sentry.captureException(error);
 };
