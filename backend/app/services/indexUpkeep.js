@@ -35,12 +35,17 @@ export const repackRegion = (context, regionId, entriesOf) =>
     return entries;
   });
 
+// In a burst many calls find the same region due, and would only wait on each other's locks.
+const beingTidied = new Set();
+
 const tidyRegion = async (context, regionId) => {
   const isDue = (changeCount) => changeCount >= limitsOf(context).changes;
-  if (!isDue(await regions.changeCountOf(context, regionId))) return;
+  if (!isDue(await regions.changeCountOf(context, regionId)) || beingTidied.has(regionId)) return;
+
+  beingTidied.add(regionId);
   await repackRegion(context, regionId, (stored) =>
     isDue(stored.changeCount) ? RegionEntry.unpack(stored) : null,
-  );
+  ).finally(() => beingTidied.delete(regionId));
 };
 
 /** @param {{ from: ?RegionEntry, to: ?RegionEntry }[]} moves Each member's entry, before and after. */
