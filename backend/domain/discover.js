@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { openPlansOf, planKindSchema } from './plans.js';
+import { planKindSchema } from './plans.js';
 
 export const searchInput = z.strictObject({
   // Whole kilometres: a finer radius would measure the distance that a card rounds.
@@ -13,9 +13,6 @@ export const searchInput = z.strictObject({
 /** Whether strangers may see this member at all. */
 export const isOnShow = (listing) =>
   listing?.standing === 'member' && listing.visible && listing.photos.length > 0;
-
-export const isDiscoverable = (listing, now) =>
-  isOnShow(listing) && openPlansOf(listing, now).length > 0;
 
 export const nearestThenLatest = (one, other) =>
   one.distanceKm - other.distanceKm ||
