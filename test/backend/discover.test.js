@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 
+import { RegionEntry } from '@sevenish/backend/app/models/regionEntry.js';
+import regions from '@sevenish/backend/app/models/regions.js';
 import { DAY, HOUR } from '@sevenish/domain/durations';
 
 import { namesSeenBy, searchAs } from '../support/discover.js';
-import { PICTURE } from '../support/people.js';
+import { kmOut, PICTURE } from '../support/people.js';
 import { refused } from '../support/refusals.js';
 import { createWorld, START } from '../support/world.js';
 
@@ -57,6 +59,17 @@ describe('whom Discover shows', () => {
     await world.member('Ben', { km: 3 });
 
     assert.deepEqual(await namesSeenBy(ana, { planKind: 'coffee' }), ['Ben']);
+  });
+
+  it('shows someone once, even when a move lets the search find them in two places', async () => {
+    const world = createWorld();
+    const ana = await world.member('Ana');
+    const { id } = await world.member('Ben', { km: 3 });
+    const listing = { ...(await world.read(`listings/${id}`)), id };
+    const entries = [listing, { ...listing, ...kmOut(1) }].map(RegionEntry.of);
+    await world.transact((inside) => regions.save(inside, 'r', RegionEntry.pack(entries)));
+
+    assert.deepEqual(await namesSeenBy(ana), ['Ben']);
   });
 
   it('hides two people from each other until their invitation expires', async () => {

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import { bruteForceSearch } from '../support/bruteForceSearch.js';
 import { allCardsFor, skip } from '../support/discover.js';
 import { indexFaults } from '../support/discoverIndex.js';
-import { createWorld } from '../support/world.js';
+import { createWorld, START } from '../support/world.js';
 
 const MEMBERS = 12;
 const SETTINGS = { regionLimits: { entries: 2, changes: 2 } };
@@ -31,7 +31,7 @@ const change = fc.tuple(
   someone,
   fc.oneof(
     { arbitrary: action('profile.setPosition', home), weight: 4 },
-    { arbitrary: action('skip', someone), weight: 3 },
+    { arbitrary: action('skip', fc.array(someone, { minLength: 3, maxLength: 5 })), weight: 3 },
     { arbitrary: action('profile.markActive'), weight: 2 },
     action('profile.tickPlans', fc.record({ templateIds: fc.subarray(KINDS) })),
     action(
@@ -66,7 +66,12 @@ const stepsOf = (world, members, member) => {
   return {
     invite,
     beDeclined: async (other) => members[other].call('invitations.decline', await invite(other)),
-    skip: (other) => skip(world, member, members[other]),
+    skip: async (others) => {
+      for (const other of others) {
+        world.setTime(world.clock.now() + MINUTE);
+        await skip(world, member, members[other]);
+      }
+    },
     block: (other) => member.call('safety.block', { personId: members[other].id }),
     wait: async (time) => world.setTime(world.clock.now() + time),
     writeOwnPlan: async () => {
@@ -85,7 +90,12 @@ const agreesAfter = async (homes, changes, searches) => {
   const world = createWorld({ settings: SETTINGS });
   const members = [];
   for (const [place, point] of homes.entries()) {
-    const details = { home: point, gender: GENDERS[place % 3], birthDate: `${1994 + place}-01-20` };
+    const details = {
+      home: point,
+      gender: GENDERS[place % 3],
+      birthDate: `${1994 + place}-01-20`,
+      lastActiveAt: START - (place % 4) * HOUR,
+    };
     members.push(await world.member(`Number ${place}`, details));
   }
 
