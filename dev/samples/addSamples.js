@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 
 import { everything } from '@sevenish/backend/app/models/collection.js';
 import users from '@sevenish/backend/app/models/users.js';
@@ -23,11 +22,7 @@ export const isEmpty = async (backend) =>
 
 const removeLeftovers = async ({ firestore, standIns }, mark) => {
   const collections = (await firestore.listCollections()).filter(({ id }) => id !== mark.parent.id);
-  const files = await readdir(standIns.mediaFolder);
-  await Promise.all([
-    ...collections.map((collection) => firestore.recursiveDelete(collection)),
-    ...files.map((key) => standIns.providers.mediaStore.remove(key)),
-  ]);
+  await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
   standIns.reset();
 };
 

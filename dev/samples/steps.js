@@ -40,8 +40,8 @@ export const stepsOn = (backend) => {
     return choice;
   };
 
-  /** Writes a message as the app would, and runs its trigger. */
-  const say = async (
+  /** Writes a message as the app would, and returns the event for its trigger. */
+  const write = async (
     from,
     to,
     body,
@@ -51,10 +51,15 @@ export const stepsOn = (backend) => {
     const { id: messageId } = await backend.firestore
       .collection(`conversations/${conversationId}/messages`)
       .add({ clientId, senderId: from.id, body, sentAt, readAt: null });
-    const event = { params: { conversationId, messageId } };
+    return { params: { conversationId, messageId } };
+  };
+
+  /** The same, where no emulator runs the trigger. */
+  const say = async (...message) => {
+    const event = await write(...message);
     await backend.functions.onMessageSent.run(event);
     return event;
   };
 
-  return { invite, counter, agree, confirm, say };
+  return { invite, counter, agree, confirm, write, say };
 };

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { findCode } from '@sevenish/domain/signIn';
@@ -53,6 +53,9 @@ export const createStandIns = ({ directory, url, print, clock: baseClock = Date 
     mediaFolder,
     switches,
     setSwitches: switchChanges.add,
-    reset: () => journals.forEach((journal) => journal.clear()),
+    reset: () => {
+      journals.forEach((journal) => journal.clear());
+      readdirSync(mediaFolder).forEach((key) => rmSync(join(mediaFolder, key), { force: true }));
+    },
   };
 };

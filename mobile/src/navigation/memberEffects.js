@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAccount } from '../components/auth/hooks/useAccount';
 import { useNotificationToasts } from '../components/notifications/hooks/useNotificationToasts';
 import { usePush } from '../components/notifications/hooks/usePush';
+import { usePartnersAhead } from '../components/people/hooks/usePartnersAhead';
 import { usePresence } from '../components/profile/hooks/usePresence';
 import { useOnChange } from '../components/ui/hooks/useOnChange';
 import { selectIsConnected } from '../store/connection';
@@ -19,6 +20,7 @@ const MemberEffects = () => {
   usePush();
   useNotificationToasts();
   useOnChange(useAccount().peopleRevision, () => dispatch(forgetPeople()));
+  usePartnersAhead();
   useEffect(
     () => (isConnected ? dispatch(followEntitlements()) : undefined),
     [dispatch, isConnected],

@@ -36,25 +36,25 @@ import NotificationSettingsScreen from '../components/settings/notificationSetti
 import SettingsScreen from '../components/settings/settingsScreen';
 import { colors } from '../theme';
 
-const page = (component, path) => ({ component, path });
+// "Contained" keeps a screen inside the app's own view, under the toasts and the dialog.
+const AS_SHEET = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: colors.clear },
+};
 
-const sheet = (component, path) => ({
-  component,
-  path,
-  // "Contained" keeps it inside the app's own view, under the toasts and the dialog.
-  options: {
-    presentation: 'containedTransparentModal',
-    animation: 'fade',
-    contentStyle: { backgroundColor: colors.clear },
-  },
-});
+// Left to itself, iOS would show a page that is opened from a sheet as a system modal.
+const asPage = ({ navigation, route }) => {
+  const { routes } = navigation.getState();
+  const index = routes.findIndex(({ key }) => key === route.key);
+  const under = index < 0 ? routes : routes.slice(0, index);
+  return under.some(({ name }) => SCREENS[name].options === AS_SHEET)
+    ? { presentation: 'containedModal' }
+    : {};
+};
 
-/** A page that a sheet can open. On iOS a plain page would slide in behind the sheet. */
-const cover = (component, path) => ({
-  component,
-  path,
-  options: { presentation: 'containedModal' },
-});
+const page = (component, path) => ({ component, path, options: asPage });
+const sheet = (component, path) => ({ component, path, options: AS_SHEET });
 
 export const SCREENS = {
   Welcome: page(WelcomeScreen, 'welcome'),
@@ -63,8 +63,8 @@ export const SCREENS = {
   Setup: page(SetupScreen, 'setup'),
   AccountMenu: sheet(AccountMenuSheet, 'account'),
   Suspended: page(SuspendedScreen, 'suspended'),
-  Legal: cover(LegalScreen, 'about/:page'),
-  DeleteAccount: cover(DeleteAccountScreen, 'delete-account'),
+  Legal: page(LegalScreen, 'about/:page'),
+  DeleteAccount: page(DeleteAccountScreen, 'delete-account'),
   Neighbourhood: page(NeighbourhoodScreen, 'me/neighbourhood'),
   PhotoMenu: sheet(PhotoMenuSheet, 'me/photos/:photoId'),
 
@@ -81,12 +81,12 @@ export const SCREENS = {
   Meeting: page(MeetingScreen, 'meetings/:meetingId'),
   PlacePicker: page(PlacePickerScreen, 'meetings/:meetingId/place'),
   Reschedule: sheet(RescheduleSheet, 'meetings/:meetingId/reschedule/:proposalId?'),
-  Celebration: cover(CelebrationScreen, 'meetings/:meetingId/confirmed'),
+  Celebration: page(CelebrationScreen, 'meetings/:meetingId/confirmed'),
   EditProfile: page(EditProfileScreen, 'me/profile'),
   Plans: page(PlansScreen, 'me/plans'),
   CustomPlan: sheet(CustomPlanSheet, 'me/plans/own/:planId?'),
   Preferences: page(PreferencesScreen, 'me/preferences'),
-  Premium: cover(PremiumScreen, 'premium'),
+  Premium: page(PremiumScreen, 'premium'),
   Settings: page(SettingsScreen, 'settings'),
   NotificationSettings: page(NotificationSettingsScreen, 'settings/notifications'),
   Blocked: page(BlockedScreen, 'settings/blocked'),

@@ -32,7 +32,7 @@ const useWaitingCounts = () => {
 const TabBar = ({ state, navigation, insets }) => {
   const counts = useWaitingCounts();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => {
         const isCurrent = index === state.index;
         const ink = isCurrent ? 'accent' : 'muted';

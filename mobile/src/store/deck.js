@@ -13,7 +13,9 @@ const initialState = {
   hasMore: true,
   loadedAt: 0,
   failure: null,
-  /** The search in flight, with those who were passed or removed since it began. */
+  /** Those whose skip has yet to reach the server. */
+  unsavedSkips: [],
+  /** The search in flight, with those who were passed or removed without its knowing. */
   request: null,
 };
 
@@ -33,7 +35,7 @@ export const deckSlice = createSlice({
     searchStarted: (deck, { payload: id }) => ({
       ...deck,
       failure: null,
-      request: { id, handled: [] },
+      request: { id, handled: [...deck.unsavedSkips] },
     }),
 
     searchAnswered: (deck, { payload: { cards, hasMore, isRefill, now } }) => {
@@ -56,7 +58,12 @@ export const deckSlice = createSlice({
       const index = deck.cards.findIndex(({ id }) => id === personId);
       if (index < 0) return;
       deck.cards.push({ ...deck.cards.splice(index, 1)[0], isPassed: true, wasSkipped: true });
+      deck.unsavedSkips = [...new Set([...deck.unsavedSkips, personId])];
       deck.request?.handled.push(personId);
+    },
+
+    skipSettled: (deck, { payload: personId }) => {
+      deck.unsavedSkips = deck.unsavedSkips.filter((id) => id !== personId);
     },
 
     cardRemoved: (deck, { payload: personId }) => {

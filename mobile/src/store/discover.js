@@ -14,6 +14,7 @@ const {
   searchAnswered,
   searchFailed,
   cardPassed,
+  skipSettled,
   cardRemoved,
 } = deckSlice.actions;
 
@@ -32,8 +33,8 @@ const saveDeck =
 const search =
   ({ isRefill }) =>
   async (dispatch, getState, services) => {
-    const { filters, cards } = selectDeck(getState());
-    const except = isRefill ? unpassed(cards).map(({ id }) => id) : [];
+    const { filters, cards, unsavedSkips } = selectDeck(getState());
+    const except = [...unsavedSkips, ...(isRefill ? unpassed(cards).map(({ id }) => id) : [])];
     const requestId = dispatch(searchStarted(nanoid())).payload;
     const isLatest = () => selectDeck(getState()).request?.id === requestId;
 
@@ -65,8 +66,9 @@ export const passCard =
   (personId) =>
   (dispatch, getState, { database }) => {
     const skip = { people: { [personId]: dispatch(readClock()) }, skippedUserId: personId };
+    const settle = () => dispatch(skipSettled(personId));
     // A skip that is lost only brings the card back early.
-    database.merge(`skips/${selectUserId(getState())}`, skip).catch(() => {});
+    database.merge(`skips/${selectUserId(getState())}`, skip).then(settle, settle);
     dispatch(cardPassed(personId));
     dispatch(afterChange());
   };

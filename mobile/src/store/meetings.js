@@ -1,9 +1,9 @@
 import { action, api } from './api';
 import { readClock } from './clock';
 import { live, shownTo } from './live';
-import { calendarFileOf } from '../services/calendarFile';
+import { addToCalendar } from '../services/device/calendar';
 import { openDirections } from '../services/device/directions';
-import { shareFile, shareText } from '../services/device/sharing';
+import { shareText } from '../services/device/sharing';
 
 const MAX_UPCOMING = 50;
 
@@ -55,7 +55,7 @@ export const {
       query:
         ({ meeting, title }) =>
         (dispatch) =>
-          shareFile(calendarFileOf(meeting, title, dispatch(readClock()))),
+          addToCalendar(meeting, title, dispatch(readClock())),
     }),
     openDirections: build.mutation({ query: (meeting) => () => openDirections(meeting) }),
     shareDate: build.mutation({ query: (text) => () => shareText(text) }),

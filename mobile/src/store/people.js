@@ -49,6 +49,13 @@ export const { usePersonQuery } = peopleApi;
 export const fetchPerson = (personId) => async (dispatch) =>
   (await dispatch(peopleApi.endpoints.person.initiate(personId, { subscribe: false }))).data;
 
+export const saveAhead =
+  (personIds) =>
+  (dispatch, _, { cache }) =>
+    personIds
+      .filter((id) => id && !cache.get('person', id))
+      .forEach((id) => dispatch(fetchPerson(id)));
+
 /** What the phone already knows of a person, to show until the server has answered. */
 export const recallPerson =
   (personId) =>

@@ -1,19 +1,18 @@
 import ChatRow from './components/chatRow';
-import { useConversationsQuery } from '../../store/chats';
+import { useChatList } from './hooks/useChatList';
 import Button from '../ui/button';
 import EmptyState from '../ui/emptyState';
 import Header from '../ui/header';
-import { usePaged } from '../ui/hooks/usePaged';
 import List from '../ui/list';
 import Screen from '../ui/screen';
 
 const ChatsScreen = ({ navigation }) => {
-  const query = usePaged(useConversationsQuery);
+  const { query, chats } = useChatList();
   return (
     <Screen layout="fixed" header={<Header title="Chats" />}>
       <List
         query={query}
-        sections={[{ data: query.data }]}
+        sections={[{ data: chats }]}
         onEndReached={query.loadMore}
         renderItem={(conversation) => <ChatRow conversation={conversation} />}
         empty={

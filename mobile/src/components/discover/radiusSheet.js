@@ -47,7 +47,7 @@ const RadiusSheet = ({ navigation }) => {
           onPress={() => choose(radiusKm - 1)}
         />
         <Slider
-          aria-label="Radius in kilometres"
+          accessibilityLabel="Radius in kilometres"
           aria-valuenow={radiusKm}
           minimumValue={1}
           maximumValue={DISCOVER.premiumRadiusKm}

@@ -38,7 +38,7 @@ const ProfileForm = ({ profile, photos }) => {
   return (
     <Screen
       header={<Header title={TITLE} exit="back" />}
-      footer={<Submit form={form} label="Save profile" />}
+      footer={<Submit form={form} isLong label="Save profile" />}
     >
       <PhotoGrid photos={photos} />
       <AboutFields control={form.control} />

@@ -32,7 +32,7 @@ const PreferencesForm = ({ profile }) => {
   return (
     <Screen
       header={<Header title={TITLE} exit="back" />}
-      footer={<Submit form={form} label="Save preferences" />}
+      footer={<Submit form={form} isLong label="Save preferences" />}
     >
       <Hint icon="swap-horizontal">
         These work both ways: you see each other only when you fit each other.

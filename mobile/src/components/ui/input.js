@@ -15,7 +15,8 @@ export default Input;
 
 const styles = StyleSheet.create({
   input: {
-    ...typography.body,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
     minHeight: sizes.control,
     paddingHorizontal: space(4),
     paddingVertical: space(3),

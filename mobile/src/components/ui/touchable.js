@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
+import { keyProps } from './keyProps';
 import { sizes } from '../../theme';
 
 /** Whatever can be tapped: big enough for a thumb, and dimmed while it is pressed. */
@@ -12,6 +13,7 @@ const Touchable = ({ role = 'button', style, ...props }) => (
       pressed && styles.pressed,
       props.disabled && styles.disabled,
     ]}
+    {...keyProps({ role, ...props })}
     {...props}
   />
 );

@@ -25,7 +25,7 @@ const BirthDateField = ({ control, onSubmit }) => {
               aria-label={label}
               placeholder={placeholder}
               inputMode="numeric"
-              autoComplete={`birthdate-${part}`}
+              autoComplete={`bday-${part}`}
               value={field.value[part]}
               onChangeText={(typed) => field.onChange({ ...field.value, [part]: typed })}
               onSubmitEditing={onSubmit}

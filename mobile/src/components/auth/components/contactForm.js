@@ -9,7 +9,10 @@ import Stack from '../../ui/stack';
 import Text from '../../ui/text';
 
 // "We've just sent you a code" names the contact, and that code still works.
-const unlessJustSent = (failure) => (failure.target ? failure : Promise.reject(failure));
+const unlessJustSent = (failure) =>
+  failure.target
+    ? { target: failure.target, resendAfter: failure.retryAfter }
+    : Promise.reject(failure);
 
 const ContactForm = ({ typed, onSent }) => {
   const [requestCode] = useRequestCodeMutation();

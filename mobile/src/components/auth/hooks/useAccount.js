@@ -10,6 +10,8 @@ export const useUserId = () => useSelector(selectUserId);
 /** The signed-in member's user document, with `isPremium` true to the minute. */
 export const useAccount = () => {
   const user = useUserQuery().data ?? {};
-  const isPremium = useSelector((state) => hasPremium(user, selectNow(state)));
+  const isPremium = useSelector(
+    (state) => Boolean(user.isPremium) && hasPremium(user, selectNow(state)),
+  );
   return { ...user, isPremium, isModerator: user.role === 'moderator' };
 };

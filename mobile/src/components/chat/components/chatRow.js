@@ -12,7 +12,8 @@ import Stack from '../../ui/stack';
 import Text from '../../ui/text';
 import { formatPast } from '../../ui/when';
 
-const previewOf = (lastMessage, userId) => {
+const previewOf = ({ lastMessage, hasRefused }, userId) => {
+  if (hasRefused) return 'Not delivered';
   if (!lastMessage) return 'Say hello';
   return lastMessage.senderId === userId ? `You: ${lastMessage.body}` : lastMessage.body;
 };
@@ -23,7 +24,7 @@ const ChatRow = ({ conversation }) => {
   const now = useNow();
   const { personId, person, name } = usePartner(conversation);
   const unread = conversation.unread[userId];
-  const preview = previewOf(conversation.lastMessage, userId);
+  const preview = previewOf(conversation, userId);
 
   return (
     <Card>
@@ -36,7 +37,7 @@ const ChatRow = ({ conversation }) => {
         trailing={
           <Stack gap={1} style={styles.side}>
             <Text variant="caption" color="muted">
-              {formatPast(conversation.updatedAt, now)}
+              {conversation.updatedAt && formatPast(conversation.updatedAt, now)}
             </Text>
             <Badge count={unread} />
           </Stack>

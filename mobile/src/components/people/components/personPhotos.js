@@ -34,6 +34,7 @@ const PersonPhotos = ({ person, style }) => {
       {count > 0 && (
         <Image
           source={photoUrls[shown]}
+          draggable={false}
           accessibilityLabel={`${displayName}, photo ${shown + 1} of ${count}`}
           style={StyleSheet.absoluteFill}
         />

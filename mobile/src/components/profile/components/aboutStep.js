@@ -27,7 +27,7 @@ const AboutStep = ({ profile, photos, header, onDone }) => {
   });
 
   return (
-    <Screen header={header} footer={<Submit form={form} label="Continue" />}>
+    <Screen header={header} footer={<Submit form={form} isLong label="Continue" />}>
       <StepTitle title="About you">A face, a name and a few things that you like.</StepTitle>
       <PhotoGrid photos={photos} />
       <AboutFields control={form.control} />

@@ -36,7 +36,7 @@ const PreviewStep = ({ profile, card, header }) => {
   });
 
   return (
-    <Screen header={header} footer={<Submit form={form} label="Start meeting people" />}>
+    <Screen header={header} footer={<Submit form={form} isLong label="Start meeting people" />}>
       <StepTitle title="This is your card">
         Others see it once a photo is approved. Below, choose who.
       </StepTitle>

@@ -4,13 +4,15 @@ import { useFormState } from 'react-hook-form';
 import FieldError from './fieldError';
 import Button from '../button';
 
-/** A refusal that belongs to no one field. */
-const FormError = ({ control }) => {
+/** A refusal that belongs to no one field. A long form also points to errors that are out of view. */
+const FormError = ({ control, isLong }) => {
   const navigation = useNavigation();
-  const { root } = useFormState({ control, name: 'root' }).errors;
+  const { root, ...fields } = useFormState({ control }).errors;
+  const pointer = isLong &&
+    Object.keys(fields).length > 0 && { message: 'Something above needs another look.' };
   return (
     <>
-      <FieldError error={root} />
+      <FieldError error={root ?? pointer} />
       {root?.type === 'premium' && (
         <Button
           kind="tinted"

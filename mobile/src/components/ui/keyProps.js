@@ -1,0 +1,2 @@
+/** A phone's own focus system presses whatever is focused. */
+export const keyProps = () => ({});
