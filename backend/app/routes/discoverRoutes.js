@@ -10,7 +10,7 @@ const peopleInput = z.strictObject({ personIds: z.array(z.uuid()).max(MAX_PEOPLE
 
 export default {
   // A search holds its regions in memory. More of them at once would not fit in 256 MB.
-  options: { concurrency: 8 },
+  options: { concurrency: 5 },
   actions: {
     search: { access: 'member', input: searchInput, run: search },
     people: { access: 'member', input: peopleInput, run: getPeople },
