@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures.js';
-import { findLayoutFaults } from './support/layoutFaults.js';
+import { doubleText, findLayoutFaults } from './support/layoutFaults.js';
 import { enterBirthDate, strangers, SUGGESTED_TIME } from './support/scenes.js';
 import { follow, prepareTour } from './support/tour.js';
 import { PICTURE } from '../support/people.js';
@@ -14,6 +14,8 @@ const inspect = async ({ page }, screen) => {
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
   );
   expect.soft([...described, ...(await page.evaluate(findLayoutFaults))], screen).toEqual([]);
+  await page.evaluate(doubleText);
+  expect.soft(await page.evaluate(findLayoutFaults), `${screen} with text at 200%`).toEqual([]);
 };
 
 test('every member screen fits 320 points with the longest text, has 44-point targets, and passes axe', async ({

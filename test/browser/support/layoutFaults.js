@@ -28,7 +28,7 @@ export const findLayoutFaults = () => {
   ];
 };
 
-/** Runs in the page. Does what a phone's 200% text setting does, which leaves icons and the tab bar alone. */
+/** Runs in the page. A phone's 200% text: titles grow less, and icons and the tab bar not at all. */
 export const doubleText = () => {
   const unscaled =
     '[inert] *, [aria-hidden], [aria-hidden] *, [role=tablist][aria-label=Main] *, [data-doubled]';
@@ -36,8 +36,9 @@ export const doubleText = () => {
     `main :is([dir=auto], input, textarea):not(${unscaled})`,
   )) {
     const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = parseInt(fontSize) < 20 ? 2 : 1.3;
     element.dataset.doubled = '';
-    element.style.fontSize = `calc(2 * ${fontSize})`;
-    element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    element.style.fontSize = `calc(${scale} * ${fontSize})`;
+    element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
   }
 };

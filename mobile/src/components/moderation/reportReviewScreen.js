@@ -65,7 +65,7 @@ const ReportReviewScreen = ({ route }) => {
             <Text variant="tag" color={isFromReported ? 'danger' : 'muted'}>
               {isFromReported ? person?.displayName : reporterName} · {formatSlot(sentAt)}
             </Text>
-            <Text>{body}</Text>
+            <Text isOwnWords>{body}</Text>
           </Stack>
         )}
       />

@@ -26,7 +26,7 @@ const MeScreen = ({ navigation }) => {
         <Stack row gap={4}>
           <Avatar url={card.photoUrls[0]} size="large" />
           <Stack fill>
-            <Text variant="heading" align="left">
+            <Text variant="heading">
               {card.displayName}, {card.age}
             </Text>
             <Text color="muted">{describeLocation(own.profile)}</Text>

@@ -20,7 +20,7 @@ const NotificationSettingsScreen = () => {
       <Text color="muted">What you switch off stays silent, and is still listed in Activity.</Text>
       {Object.entries(GROUPS).map(([group, title]) => (
         <Section key={group} title={title}>
-          <Card>
+          <Card gap={2}>
             {Object.entries(NOTIFICATION_KINDS)
               .filter(([, { opens }]) => opens === group)
               .map(([kind, { label }]) => (

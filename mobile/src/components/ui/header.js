@@ -9,7 +9,12 @@ import { edge, sizes, space } from '../../theme';
 const Header = ({ title, exit, children }) => (
   <Stack row wrap={!exit} gap={1} style={[styles.header, !exit && styles.tab]}>
     {exit && <BackButton closes={exit === 'close'} />}
-    <Text variant={exit ? 'heading' : 'title'} role="heading" style={styles.title}>
+    <Text
+      variant={exit ? 'heading' : 'title'}
+      role="heading"
+      numberOfLines={2}
+      style={styles.title}
+    >
       {title}
     </Text>
     {children}

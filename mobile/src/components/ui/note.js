@@ -6,7 +6,7 @@ import { colors, radii, space } from '../../theme';
 /** Someone's own words. */
 const Note = ({ children }) => (
   <View style={styles.note}>
-    <Text>{children}</Text>
+    <Text isOwnWords>{children}</Text>
   </View>
 );
 

@@ -13,7 +13,7 @@ const GROUNDS = {
 
 const Pill = ({ label, tone = 'muted' }) => (
   <View style={[styles.pill, { backgroundColor: colors[GROUNDS[tone]] }]}>
-    <Text variant="tag" color={tone}>
+    <Text variant="tag" color={tone} maxFontSizeMultiplier={1.3}>
       {label}
     </Text>
   </View>

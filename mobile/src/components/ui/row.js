@@ -29,11 +29,11 @@ const Row = ({
       {icon ? <IconTile name={icon} /> : leading}
       <Stack fill gap={1}>
         <Stack>
-          <Text variant="strong" color={titleColor} align="left">
+          <Text variant="strong" color={titleColor}>
             {title}
           </Text>
           {Boolean(detail) && (
-            <Text variant="small" color="muted" align="left" numberOfLines={detailLines}>
+            <Text variant="small" color="muted" numberOfLines={detailLines}>
               {detail}
             </Text>
           )}

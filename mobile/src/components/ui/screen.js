@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { use, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,12 @@ const Screen = ({ header, footer, layout = 'page', children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFullBleed = layout === 'fullBleed';
+
+  // With large text the buttons could leave no room for the page, so then they scroll with it.
+  const roomForFooter = useWindowDimensions().height * 0.36;
+  const [isFooterLoose, setIsFooterLoose] = useState(false);
+  const measureFooter = ({ nativeEvent }) =>
+    setIsFooterLoose(layout !== 'fixed' && nativeEvent.layout.height > roomForFooter);
 
   return (
     <View
@@ -38,10 +44,17 @@ const Screen = ({ header, footer, layout = 'page', children }) => {
             contentContainerStyle={[styles.content, !isFullBleed && styles.page]}
           >
             {children}
+            {isFooterLoose && (
+              <View style={[styles.buttons, isFullBleed && styles.footer]}>{footer}</View>
+            )}
           </ScrollView>
         )}
         {isFullBleed && <OfflineBanner />}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isFooterLoose && (
+          <View onLayout={measureFooter} style={[styles.buttons, styles.footer]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -54,5 +67,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
   page: { gap: space(6), padding: edge, paddingTop: space(2) },
-  footer: { gap: space(2), paddingHorizontal: edge, paddingVertical: space(3) },
+  buttons: { gap: space(2) },
+  footer: { paddingHorizontal: edge, paddingVertical: space(3) },
 });

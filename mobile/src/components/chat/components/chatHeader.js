@@ -25,7 +25,7 @@ const ChatHeader = ({ personId }) => {
         <Avatar url={person?.avatarUrl} />
       </Touchable>
       <Stack fill>
-        <Text variant="heading" role="heading" align="left" numberOfLines={1}>
+        <Text variant="heading" role="heading" numberOfLines={1}>
           {name}
         </Text>
       </Stack>

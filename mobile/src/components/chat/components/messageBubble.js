@@ -23,7 +23,7 @@ const MessageBubble = ({ message, isMine, showsReceipt, previousSentAt }) => {
     <Stack gap={1} style={styles.message}>
       {startsDay && <DayLine instant={sentAt} />}
       <View style={[styles.bubble, isMine && styles.mine]}>
-        <Text selectable color={isMine ? 'onPrimary' : 'ink'} testID="message">
+        <Text isOwnWords selectable color={isMine ? 'onPrimary' : 'ink'} testID="message">
           {body}
         </Text>
       </View>

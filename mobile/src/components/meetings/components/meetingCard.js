@@ -27,7 +27,7 @@ const MeetingCard = ({ meeting, isFolded, mapSize = 'strip', trailing, children 
 
   return (
     <Card isBare role="group" aria-label="Meeting">
-      {place && !isFolded && (
+      {place && !isFolded && !proposal && (
         <MetroMap
           place={place}
           isMovable={mapSize === 'window'}

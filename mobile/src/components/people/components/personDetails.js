@@ -34,7 +34,7 @@ const PersonDetails = ({ person, onPickPlan }) => {
       )}
       {Boolean(person.bio) && (
         <Section title="About">
-          <Text>{person.bio}</Text>
+          <Text isOwnWords>{person.bio}</Text>
         </Section>
       )}
       <Section

@@ -47,7 +47,7 @@ const PersonPhotos = ({ person, style }) => {
             ))}
           </Stack>
         )}
-        <Text variant="title" color="onPrimary" align="left" role="heading">
+        <Text variant="title" color="onPrimary" role="heading">
           {displayName}, {age}
         </Text>
         <Stack row gap={1}>
