@@ -36,6 +36,8 @@ const TextField = ({ control, name, label, limit, multiline, ...props }) => {
         onBlur={onBlur}
         isInvalid={Boolean(error)}
         multiline={multiline}
+        // Otherwise iOS scrolls only the field, and leaves it under the keyboard.
+        scrollEnabled={multiline ? false : undefined}
         style={multiline && styles.paragraph}
         {...props}
       />
