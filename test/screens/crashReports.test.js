@@ -23,7 +23,6 @@ const nativeSdk = {
 NativeModules.RNSentry = nativeSdk;
 // The SDK starts an interval as it loads, and never stops it.
 jest.useFakeTimers({ advanceTimers: true });
-afterAll(() => jest.useRealTimers());
 
 const Sentry = require('@sentry/react-native');
 const { startCrashReports } = require('@sevenish/mobile/src/services/crashReports');

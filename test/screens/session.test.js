@@ -6,6 +6,9 @@ import { deleteApp, getApps } from 'firebase/app';
 jest.mock('firebase/firestore', () => ({ getFirestore: () => {} }));
 jest.mock('firebase/functions', () => ({ getFunctions: () => {} }));
 
+// Auth leaves its time-out running after a request fails.
+jest.useFakeTimers({ advanceTimers: true });
+
 const claims = Buffer.from(JSON.stringify({ sub: 'mia', iat: 0, exp: 3600 })).toString('base64url');
 const SIGNED_IN = {
   idToken: `header.${claims}.signature`,
