@@ -12,7 +12,7 @@ import * as logger from 'firebase-functions/logger';
  * @property {(name: string, effect: (context: Context) => Promise) => void} [afterCommit]
  */
 
-const MAX_ATTEMPTS = 12;
+const MAX_ATTEMPTS = 10;
 
 /** @returns {Context} */
 export const createContext = ({ clock, ...dependencies }) => ({

@@ -4,8 +4,7 @@ import { noInput } from './input.js';
 import { listOwnPhotos, removePhoto, reorderPhotos, uploadPhoto } from '../services/photos.js';
 
 export default {
-  // An interlaced photo of 50 megapixels takes up to 450 MB to decode.
-  options: { memory: '2GiB', concurrency: 3 },
+  options: { memory: '1GiB', concurrency: 4 },
   actions: {
     list: { access: 'adult', input: noInput, run: listOwnPhotos },
     upload: { access: 'adult', input: uploadInput, run: uploadPhoto },

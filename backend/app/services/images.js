@@ -14,8 +14,7 @@ const refuse = (message) => {
 };
 const refuseUnreadable = () => refuse(UNREADABLE_PHOTO);
 
-/** The large and the small copy of an upload: upright, in sRGB, on white, and with no metadata. */
-export const makeCopies = async (file) => {
+const decode = async (file) => {
   const signature = file.toString('latin1', 0, 12);
   if (HEIC.test(signature)) refuse(UNREADABLE_HEIC);
   if (!JPEG_PNG_OR_WEBP.test(signature)) refuseUnreadable();
@@ -39,4 +38,14 @@ export const makeCopies = async (file) => {
 
   const large = await shrink(file, PHOTO.sides.large);
   return { large, small: await shrink(large, PHOTO.sides.small) };
+};
+
+// An interlaced photo of 50 megapixels takes 450 MB to decode, so uploads take turns.
+let lastTurn = Promise.resolve();
+
+/** The large and the small copy of an upload: upright, in sRGB, on white, and with no metadata. */
+export const makeCopies = (file) => {
+  const copies = lastTurn.then(() => decode(file));
+  lastTurn = copies.catch(() => {});
+  return copies;
 };

@@ -6,9 +6,16 @@ import conversations from '../models/conversations.js';
 import messages from '../models/messages.js';
 import notifications from '../models/notifications.js';
 
+// Locks only what it finds. A query under lock would also hold up the messages being written.
+const findThenLock = async (context, thread, narrow) => {
+  const found = await thread.find({ ...context, transaction: undefined }, narrow);
+  const ids = found.map(({ id }) => id);
+  return (await thread.getMany(context, ids)).filter(Boolean);
+};
+
 /** A retry after a lost answer writes a message again. Only the first copy stays. */
 const keepFirstCopy = async (context, thread, message) => {
-  const copies = await thread.find(context, messages.copiesOf(message));
+  const copies = await findThenLock(context, thread, messages.copiesOf(message));
   const [first, ...repeats] = copies.sort((one, other) => one.sentAt - other.sentAt);
   repeats.forEach(({ id }) => thread.remove(context, id));
   return first;
@@ -57,7 +64,7 @@ export const markChatRead = async (context, { personId }) => {
 
   const thread = messages.in(conversation.id);
   const [unread, notification] = await Promise.all([
-    thread.find(context, messages.unreadFrom(personId)),
+    findThenLock(context, thread, messages.unreadFrom(personId)),
     notifications.get(
       context,
       notifications.idOf({ userId: caller.id, kind: 'message', targetId: personId }),
