@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions } from './test/browser/support/phone.js';
+import { launchOptions, PATIENCE } from './test/browser/support/phone.js';
 import { directory } from './test/support/environment.js';
 
 export default defineConfig({
@@ -11,6 +11,6 @@ export default defineConfig({
   workers: 1,
   forbidOnly: true,
   timeout: 180_000,
-  expect: { timeout: 25_000 },
-  use: { launchOptions: launchOptions(), actionTimeout: 25_000, screenshot: 'only-on-failure' },
+  expect: { timeout: PATIENCE },
+  use: { launchOptions: launchOptions(), actionTimeout: PATIENCE, screenshot: 'only-on-failure' },
 });

@@ -1,5 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import { inMetro } from '@sevenish/domain/metroTime';
 
 import { openPhone } from './phone.js';
 import { openStage } from './stage.js';
@@ -18,16 +17,14 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** The stage, emptied. `evening(n)` is 7 PM in the metro, n days from its today. */
+  /** The stage, emptied. */
   world: async ({ stage }, provide) => {
     // Refused while a trigger of the last test still holds a lock.
     await expect
       .poll(async () => (await fetch(ALL_DOCUMENTS, { method: 'DELETE' })).status)
       .toBe(200);
     stage.standIns.reset();
-    const evening = (days) =>
-      inMetro(stage.clock.now()).plus({ days }).set({ hour: 19 }).startOf('hour').toMillis();
-    await provide({ ...stage, evening });
+    await provide(stage);
   },
 
   /** Opens the app on a new phone. Any uncaught error in it fails the test. */

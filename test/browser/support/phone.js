@@ -1,7 +1,12 @@
-import { expect } from '@playwright/test';
+import { expect as hastyExpect } from '@playwright/test';
 import metro from '@sevenish/domain/metro/area';
 
 import { requireChromium } from '../../../dev/launcher/prerequisites.js';
+
+/** How long anything may take to show. Generous, because a busy machine is no failure. */
+export const PATIENCE = 25_000;
+
+const expect = hastyExpect.configure({ timeout: PATIENCE });
 
 export const launchOptions = () => ({
   executablePath: requireChromium(),

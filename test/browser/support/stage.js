@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { inMetro } from '@sevenish/domain/metroTime';
 import express from 'express';
 
 import { createLocalBackend } from '../../../dev/backend/localBackend.js';
@@ -19,6 +20,9 @@ export const openStage = async ({ ports, directory, webBuild }) => {
   return {
     ...withPeople(backend),
     origin: `http://127.0.0.1:${ports.app}`,
+    /** 7 PM in the metro, this many days from its today. */
+    evening: (days) =>
+      inMetro(backend.clock.now()).plus({ days }).set({ hour: 19 }).startOf('hour').toMillis(),
     moveClock: (by) => moveClock(backend, by),
     close: () => [site, standInServer].forEach((server) => server.close().closeAllConnections()),
   };
