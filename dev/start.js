@@ -6,7 +6,12 @@ import { MINUTE } from '@sevenish/domain/durations';
 
 import { createLocalBackend } from './backend/localBackend.js';
 import { onInterrupt } from './launcher/child.js';
-import { ROOT, startEmulators, withoutTriggers } from './launcher/emulators.js';
+import {
+  reloadFunctionsOnChange,
+  ROOT,
+  startEmulators,
+  withoutTriggers,
+} from './launcher/emulators.js';
 import { startExpo } from './launcher/expo.js';
 import { requireEmulatorTools, requireFreePorts, stopWith } from './launcher/prerequisites.js';
 import { portsAt } from './ports.js';
@@ -67,6 +72,7 @@ const startBackend = async () => {
     await withoutTriggers(setup, () => addSamples(setup));
   }
   await serveStandIns(backend, setup);
+  reloadFunctionsOnChange();
   // The emulator never runs a scheduled function.
   setInterval(() => stopping ?? backend.runJobs().catch(console.error), MINUTE);
 };

@@ -21,6 +21,8 @@ const nodeTests = (folder) => () => {
     '--test',
     '--test-reporter=spec',
     '--test-concurrency=3',
+    // Some tests load the app's own modules, whose package has to stay typeless for Expo.
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     ...files.map((name) => `test/${folder}/${name}`),
   ]);
 };

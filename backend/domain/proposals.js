@@ -10,7 +10,7 @@ import { fieldRefusal, Refusal } from './refusal.js';
  * @typedef {{ id: string, byUserId: string, slots: number[], createdAt: number }} Proposal
  */
 
-/** The app makes `requestId` once for each form, so that sending twice proposes once. */
+/** The app repeats `requestId` in a retry, so that sending twice proposes once. */
 export const offerFields = {
   requestId: z.uuid(),
   slots: z

@@ -1,4 +1,13 @@
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  utimesSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -84,3 +93,9 @@ export const withoutTriggers = async ({ ports }, work) => {
   await tellHub('enable');
   return result;
 };
+
+/** The emulator watches only the dev entry's own folder, so a change to the backend touches that. */
+export const reloadFunctionsOnChange = () =>
+  watch(join(ROOT, 'backend'), { recursive: true }, () =>
+    utimesSync(join(ROOT, 'dev/functions/index.js'), new Date(), new Date()),
+  );

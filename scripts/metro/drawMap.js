@@ -53,7 +53,7 @@ export const drawMap = async ({ frame, featuresOf, tileMetres }) => {
   </svg>`;
   const image = await sharp(Buffer.from(drawing))
     .removeAlpha()
-    .webp({ quality: 80, effort: 6, smartSubsample: true })
+    .webp({ quality: 55, effort: 6, smartSubsample: true })
     .toBuffer();
   return { image, width, height };
 };

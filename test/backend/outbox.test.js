@@ -33,6 +33,8 @@ it('200 messages through disconnects, lost answers and restarts arrive once each
   const met = new Set();
   const disk = new Map();
   const storage = {
+    keysIn: () => [...disk.keys()],
+    remove: (keys) => keys.forEach((key) => disk.delete(key)),
     get: (key) => disk.get(key),
     set: async (key, value) => disk.set(key, structuredClone(value)),
   };
@@ -92,7 +94,7 @@ it('200 messages through disconnects, lost answers and restarts arrive once each
   for (const [index, body] of bodies.entries()) {
     await outbox.add({ clientId: randomUUID(), conversationId, senderId: ana.id, body });
     do await outbox.flush();
-    while (storage.get('outbox').length > (MESSAGES - 1 - index) % 5);
+    while (disk.size > (MESSAGES - 1 - index) % 5);
     if (index % 5 === 4) await checkScreen();
   }
   assert.equal(shown.messages.length, MESSAGES);

@@ -104,12 +104,9 @@ test('offline: a message whose answer the app never recorded is not sent again',
 }) => {
   const { ana, ben } = await couple(world, 'agree');
   const phone = await openChat(await phoneOf(ana), ben);
-  // From the moment that the message goes out, the app writes nothing more: as if it had died.
+  // The app never gets to strike the message off its outbox: as if it had died first.
   await phone.page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = function (...entry) {
-      if (!this.getItem('sevenish/outbox')?.includes('tried')) setItem.apply(this, entry);
-    };
+    Storage.prototype.removeItem = () => {};
   });
   await phone.send('Only once');
   await expect.poll(() => messagePushes(world, ben)).toBe(1);

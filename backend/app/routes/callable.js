@@ -29,6 +29,6 @@ export const callable = (options, handle) =>
         throw new HttpsError(STATUS_FOR[reason], message, { reason, message, ...details });
       }
       logFault('A call failed', error);
-      throw new HttpsError('internal', 'Something went wrong on our side.');
+      throw new HttpsError('internal', 'Something went wrong on our side.', { isFault: true });
     }
   });

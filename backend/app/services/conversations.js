@@ -8,12 +8,22 @@ import conversations from '../models/conversations.js';
 export const closeConversation = (context, { id }, closedFor) =>
   conversations.update(context, id, { visibleTo: [], closedFor });
 
+// The messages from before a block stay stored, for a report, but are not shown again.
+const freshStart = ({ lastMessage, clearedAt }) => ({
+  clearedAt: lastMessage?.sentAt ?? clearedAt,
+  lastMessage: null,
+  unread: {},
+});
+
 export const openConversation = (context, conversation) =>
   conversations.save(context, {
     lastMessage: null,
     unread: {},
+    clearedAt: 0,
+    createdAt: context.now,
     updatedAt: 0,
     ...conversation,
+    ...(conversation.closedFor === 'block' && freshStart(conversation)),
     visibleTo: conversation.userIds,
     closedFor: null,
   });

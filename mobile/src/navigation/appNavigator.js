@@ -10,7 +10,7 @@ import { onlyInFront } from './onlyInFront';
 import { SCREENS, STAGES } from './screens';
 import { useStage } from './useStage';
 import OpeningScreen from '../components/auth/openingScreen';
-import DialogProvider from '../components/ui/dialog';
+import DialogProvider, { useConfirm } from '../components/ui/dialog';
 import { selectIsFirstSession, selectUserId } from '../store/session';
 import { colors, isDark } from '../theme';
 
@@ -28,12 +28,14 @@ const subjectOf = ({ params }) => params?.personId ?? params?.invitationId ?? pa
 
 const StageScreens = ({ names, followsLaunchLink }) => {
   const [isReady, setIsReady] = useState(false);
+  const confirm = useConfirm();
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
       initialState={followsLaunchLink ? undefined : { routes: [{ name: names[0] }] }}
       documentTitle={documentTitle}
+      onStateChange={() => confirm(null)}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={onlyInFront}>

@@ -6,6 +6,8 @@ export const createCache = (storage) => {
   return {
     get: (shelf, id) => storage.get(keyOf(shelf, id)),
 
+    all: (shelf) => keysOn(shelf).map(storage.get),
+
     /** Keeps the `room` newest copies on a shelf. Null removes the copy. */
     put: (shelf, id, value, room = 1) => {
       if (value === null) return storage.remove([keyOf(shelf, id)]);

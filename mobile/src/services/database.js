@@ -60,6 +60,30 @@ export const createDatabase = ({ firestore }) => {
           ...(source.limit ? [limit(source.limit)] : []),
         );
 
+  const hidden = new Set();
+
+  /** @param {Source} source */
+  const watch = (source, listener, onFault) => {
+    let stop;
+    const onError = (error) => {
+      if (!isDenied(error)) return onFault(error);
+      hidden.add(listen);
+      return listener(nothingIn(source));
+    };
+    // Offline, Firestore's own cache says "empty", which must not replace what the app has saved.
+    const onNext = (snapshot) => snapshot.metadata.fromCache || listener(contentOf(snapshot));
+    const listen = () => {
+      hidden.delete(listen);
+      stop = onSnapshot(targetOf(source), { includeMetadataChanges: true }, onNext, onError);
+    };
+
+    listen();
+    return () => {
+      hidden.delete(listen);
+      stop();
+    };
+  };
+
   return {
     /** @param {Source} source */
     read: (source) =>
@@ -68,15 +92,10 @@ export const createDatabase = ({ firestore }) => {
         (error) => (isDenied(error) ? nothingIn(source) : Promise.reject(noAnswer())),
       ),
 
-    /** @param {Source} source */
-    watch: (source, listener, onFault) =>
-      onSnapshot(
-        targetOf(source),
-        { includeMetadataChanges: true },
-        // Offline, Firestore's own cache says "empty", which must not replace what the app has saved.
-        (snapshot) => snapshot.metadata.fromCache || listener(contentOf(snapshot)),
-        (error) => (isDenied(error) ? listener(nothingIn(source)) : onFault(error)),
-      ),
+    watch,
+
+    /** Firestore ends a listener that the rules refuse. This starts those again. */
+    retryHidden: () => [...hidden].forEach((listen) => listen()),
 
     /** Adds a document, with the server's time in `timeField`. */
     add: (path, fields, timeField) =>

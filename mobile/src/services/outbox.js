@@ -4,10 +4,12 @@
  * @property {string} conversationId
  * @property {string} senderId
  * @property {string} body
+ * @property {number} order
  * @property {'queued' | 'tried' | 'refused'} state A message that was tried may have arrived.
  */
 
-const KEY = 'outbox';
+// A record for each message, so that two browser tabs cannot overwrite each other's.
+const FOLDER = 'outbox';
 
 /** One account's unsent messages. Each is stored before it is sent, and they go out in order, once. */
 export const openOutbox = ({ storage, database, onChange, onDelivered }) => {
@@ -15,18 +17,23 @@ export const openOutbox = ({ storage, database, onChange, onDelivered }) => {
   let flushing = Promise.resolve();
 
   /** @returns {Unsent[]} */
-  const all = () => (isOpen && storage.get(KEY)) || [];
-  const without = (clientId) => all().filter((message) => message.clientId !== clientId);
+  const all = () =>
+    storage
+      .keysIn(FOLDER)
+      .map(storage.get)
+      .sort((one, other) => one.order - other.order);
 
-  const save = async (messages) => {
+  const save = async (message) => {
     if (!isOpen) return;
-    const saved = storage.set(KEY, messages);
-    onChange(messages);
+    const saved = storage.set(`${FOLDER}/${message.clientId}`, message);
+    onChange(all());
     await saved;
   };
 
-  const mark = ({ clientId }, state) =>
-    save(all().map((message) => (message.clientId === clientId ? { ...message, state } : message)));
+  const remove = (clientId) => {
+    storage.remove([`${FOLDER}/${clientId}`]);
+    onChange(all());
+  };
 
   const isDelivered = async (message) => {
     const { clientId, conversationId, senderId, body } = message;
@@ -38,7 +45,7 @@ export const openOutbox = ({ storage, database, onChange, onDelivered }) => {
     const hasArrived = async () => (await database.read({ collection, where })).length > 0;
 
     if (message.state === 'tried' && (await hasArrived())) return true;
-    await mark(message, 'tried');
+    await save({ ...message, state: 'tried' });
     try {
       await database.add(collection, { clientId, senderId, body, readAt: null }, 'sentAt');
       return true;
@@ -50,25 +57,23 @@ export const openOutbox = ({ storage, database, onChange, onDelivered }) => {
   };
 
   const sendAll = async () => {
-    const next = all().find(({ state }) => state !== 'refused');
+    const next = isOpen && all().find(({ state }) => state !== 'refused');
     if (!next) return;
     if (!(await isDelivered(next))) {
-      await mark(next, 'refused');
+      await save({ ...next, state: 'refused' });
     } else if (isOpen) {
       onDelivered(next);
-      await save(without(next.clientId));
+      remove(next.clientId);
     }
     await sendAll();
   };
 
-  // Without an answer the message keeps its place, and the next flush tries it again.
-  const flush = () => (flushing = flushing.then(sendAll).catch(() => {}));
-
   onChange(all());
   return {
-    flush,
-    add: (message) => save([...without(message.clientId), { state: 'queued', ...message }]),
-    remove: (clientId) => save(without(clientId)),
+    // Without an answer the message keeps its place, and the next flush tries it again.
+    flush: () => (flushing = flushing.then(sendAll).catch(() => {})),
+    add: (message) => save({ state: 'queued', ...message, order: (all().at(-1)?.order ?? 0) + 1 }),
+    remove,
     close: () => {
       isOpen = false;
     },

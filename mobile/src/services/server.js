@@ -4,10 +4,10 @@ import { httpsCallable } from 'firebase/functions';
 
 import { noAnswer, withDeadline } from './deadline';
 
-// The SDK also says "internal" when nothing answered, so only our own words mark a fault of ours.
-const toRefusal = ({ details, message }) => {
+// The SDK also says "internal" when nothing answered, so the server marks its own faults.
+const toRefusal = ({ details }) => {
   if (details?.reason) return new Refusal(details.reason, details.message, details);
-  return /our side/.test(message)
+  return details?.isFault
     ? new Refusal('unavailable', 'Something went wrong on our side. Please try again.')
     : noAnswer();
 };

@@ -11,7 +11,7 @@ export const api = createApi({
       return { error: toFailure(error, extra) };
     }
   },
-  tagTypes: ['People', 'Photos', 'Moderation'],
+  tagTypes: ['Photos', 'Moderation'],
   endpoints: () => ({}),
 });
 

@@ -62,3 +62,8 @@ export const keepDraft =
     text
       ? storage.set(`draft/${conversationId}`, text)
       : storage.remove([`draft/${conversationId}`]);
+
+export const retryClosedChats =
+  () =>
+  (_dispatch, _getState, { database }) =>
+    database.retryHidden();

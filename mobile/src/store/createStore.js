@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
+import { cardsSlice } from './cards';
 import { clockSlice } from './clock';
 import { connectionSlice } from './connection';
 import { deckSlice } from './deck';
@@ -16,6 +17,7 @@ export const createStore = (services) =>
       connectionSlice,
       clockSlice,
       deckSlice,
+      cardsSlice,
       outboxSlice,
       uploadsSlice,
       {

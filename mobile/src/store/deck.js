@@ -56,8 +56,8 @@ export const deckSlice = createSlice({
 
     cardPassed: (deck, { payload: personId }) => {
       const index = deck.cards.findIndex(({ id }) => id === personId);
-      if (index < 0) return;
-      deck.cards.push({ ...deck.cards.splice(index, 1)[0], isPassed: true, wasSkipped: true });
+      if (index >= 0)
+        deck.cards.push({ ...deck.cards.splice(index, 1)[0], isPassed: true, wasSkipped: true });
       deck.unsavedSkips = [...new Set([...deck.unsavedSkips, personId])];
       deck.request?.handled.push(personId);
     },

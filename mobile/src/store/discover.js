@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import { call, toFailure } from './calls';
+import { cardsReceived } from './cards';
 import { readClock } from './clock';
 import { deckSlice, selectDeck, unpassed } from './deck';
 import { selectUserId } from './session';
@@ -20,8 +21,11 @@ const {
 
 export const restoreDeck =
   () =>
-  (dispatch, _, { cache }) =>
-    dispatch(deckRestored(cache.get('deck', 'last')));
+  (dispatch, _, { cache }) => {
+    const saved = cache.get('deck', 'last');
+    dispatch(deckRestored(saved));
+    dispatch(cardsReceived(saved?.cards ?? []));
+  };
 
 const saveDeck =
   () =>
@@ -41,6 +45,7 @@ const search =
     try {
       const answer = await dispatch(call('discover.search', { ...filters, except }));
       if (!isLatest()) return;
+      dispatch(cardsReceived(answer.cards));
       dispatch(searchAnswered({ ...answer, isRefill, now: dispatch(readClock()) }));
       dispatch(afterChange());
     } catch (error) {

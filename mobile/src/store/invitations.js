@@ -1,6 +1,6 @@
 import { action, api } from './api';
 import { call } from './calls';
-import { removeCard } from './discover';
+import { passCard, removeCard } from './discover';
 import { live, shownTo } from './live';
 import { thenAskForPush } from './push';
 
@@ -62,7 +62,15 @@ export const {
     }),
     acceptInvitation: build.mutation({ ...action('invitations.accept'), ...thenAskForPush }),
     counterInvitation: build.mutation({ ...action('invitations.counter'), ...thenAskForPush }),
-    declineInvitation: build.mutation(action('invitations.decline')),
+    declineInvitation: build.mutation({
+      query:
+        ({ personId, ...answer }) =>
+        async (dispatch) => {
+          await dispatch(call('invitations.decline', answer));
+          // Or the person just declined would be the next card.
+          dispatch(passCard(personId));
+        },
+    }),
     withdrawInvitation: build.mutation(action('invitations.withdraw')),
   }),
 });

@@ -7,6 +7,7 @@ import { tick } from './clock';
 import { connectionChanged, selectIsAwake } from './connection';
 import { restoreDeck } from './discover';
 import { closeOutbox, flushOutbox, switchOutbox } from './outbox';
+import { restorePeople } from './people';
 import { selectUserId, sessionChanged } from './session';
 
 const PULSE_EVERY = 15 * SECOND;
@@ -18,6 +19,7 @@ const enter =
     storage.belongTo(userId);
     dispatch(sessionChanged(userId));
     dispatch(api.util.resetApiState());
+    dispatch(restorePeople());
     dispatch(restoreDeck());
     dispatch(switchOutbox());
     dispatch(pulse());

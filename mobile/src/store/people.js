@@ -4,69 +4,67 @@ import DataLoader from 'dataloader';
 
 import { api } from './api';
 import { call } from './calls';
+import { cardsReceived, othersForgotten, personWent } from './cards';
 import { loadDeck } from './discover';
 import { selectUserId } from './session';
 
 const PEOPLE_KEPT = 120;
-const FRESH_FOR_SECONDS = 300;
+
+const fetchCards =
+  (personIds) =>
+  async (dispatch, getState, { cache }) => {
+    const userId = selectUserId(getState());
+    const found = await dispatch(call('discover.people', { personIds }));
+    const cards = personIds.map((personId) => found.find(({ id }) => id === personId) ?? null);
+    if (selectUserId(getState()) !== userId) return cards;
+
+    dispatch(cardsReceived(found));
+    personIds.forEach((personId, index) => {
+      cache.put('person', personId, cards[index], PEOPLE_KEPT);
+      if (!cards[index]) dispatch(personWent(personId));
+    });
+    return cards;
+  };
 
 // The rows of a list each ask for their own person, and one call answers them all.
 const loaderFor = weakMapMemoize(
   (dispatch) =>
-    new DataLoader(
-      async (personIds) => {
-        const cards = await dispatch(call('discover.people', { personIds }));
-        return personIds.map((personId) => cards.find(({ id }) => id === personId) ?? null);
-      },
-      {
-        cache: false,
-        maxBatchSize: MAX_PEOPLE_PER_CALL,
-        batchScheduleFn: (send) => setTimeout(send),
-      },
-    ),
+    new DataLoader((personIds) => dispatch(fetchCards(personIds)), {
+      cache: false,
+      maxBatchSize: MAX_PEOPLE_PER_CALL,
+      batchScheduleFn: (send) => setTimeout(send),
+    }),
 );
 
 const peopleApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** A public card, or null for someone who has gone. */
-    person: build.query({
-      query:
-        (personId) =>
-        async (dispatch, getState, { cache }) => {
-          const userId = selectUserId(getState());
-          const card = await loaderFor(dispatch).load(personId);
-          if (selectUserId(getState()) === userId) cache.put('person', personId, card, PEOPLE_KEPT);
-          return card;
-        },
-      providesTags: ['People'],
-      keepUnusedDataFor: FRESH_FOR_SECONDS,
-    }),
+    person: build.query({ query: (personId) => (dispatch) => loaderFor(dispatch).load(personId) }),
   }),
 });
 
 export const { usePersonQuery } = peopleApi;
 
-export const fetchPerson = (personId) => async (dispatch) =>
-  (await dispatch(peopleApi.endpoints.person.initiate(personId, { subscribe: false }))).data;
+const askFor = (personId, forceRefetch) =>
+  peopleApi.endpoints.person.initiate(personId, { subscribe: false, forceRefetch });
 
-export const saveAhead =
-  (personIds) =>
-  (dispatch, _, { cache }) =>
-    personIds
-      .filter((id) => id && !cache.get('person', id))
-      .forEach((id) => dispatch(fetchPerson(id)));
-
-/** What the phone already knows of a person, to show until the server has answered. */
-export const recallPerson =
+/** A person's card from the phone, or else from the server, which also saves it on the phone. */
+export const savedCardOf =
   (personId) =>
-  (_, getState, { cache }) =>
-    getState().deck.cards.find(({ id }) => id === personId) ?? cache.get('person', personId);
+  async (dispatch, _, { cache }) =>
+    cache.get('person', personId) ?? (await dispatch(askFor(personId, true))).data;
 
-/** After a block, a suspension or a deletion. The app is not told whose, so it forgets everyone. */
+export const restorePeople =
+  () =>
+  (dispatch, _, { cache }) =>
+    dispatch(cardsReceived(cache.all('person')));
+
+/** After a block, a suspension or a deletion. The app is not told whose, so it asks again for everyone. */
 export const forgetPeople =
   () =>
-  (dispatch, _, { cache }) => {
+  (dispatch, getState, { cache }) => {
     cache.empty(['person', 'thread', 'conversation', 'invitation', 'proposals', 'meeting', 'deck']);
-    dispatch(api.util.invalidateTags(['People']));
+    const inUse = peopleApi.util.selectCachedArgsForQuery(getState(), 'person');
+    dispatch(othersForgotten(inUse));
+    inUse.forEach((personId) => dispatch(askFor(personId, true)));
     dispatch(loadDeck());
   };

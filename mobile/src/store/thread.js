@@ -20,7 +20,9 @@ export const withLatest = (thread, latest) => {
   const held = thread?.messages ?? [];
   const isWhole = latest.length < THREAD_PAGE;
   // After a long absence the latest page may not reach back to what is held, which would hide a gap.
-  const joinsUp = !isWhole && held.some(({ id }) => id === latest.at(-1).id);
+  const joinsUp =
+    !isWhole &&
+    held.some((message) => message.sentAt && messageKey(message) === messageKey(latest.at(-1)));
   const kept = joinsUp ? held : held.filter(({ sentAt }) => sentAt === null);
   return {
     messages: inOrderOnce([...kept, ...latest]),
@@ -40,3 +42,9 @@ export const withDelivered = (thread, { clientId, senderId, body }) => ({
     ...thread.messages,
   ]),
 });
+
+/** Without what was written up to `clearedAt`. */
+export const since = (thread, clearedAt = 0) => {
+  const messages = thread.messages.filter((message) => Math.floor(timeOf(message)) > clearedAt);
+  return messages.length === thread.messages.length ? thread : { messages, hasEarlier: false };
+};

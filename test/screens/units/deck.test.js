@@ -53,8 +53,11 @@ describe('the deck', () => {
     expect(idsIn(deck)).toEqual(['ben', 'ana']);
   });
 
-  it('ignores a pass of someone who has left it', () =>
-    expect(deckAfter(['ana'], cardPassed('ben'))).toEqual(deckAfter(['ana'])));
+  it('notes the skip of someone who is not in it, and moves no card', () =>
+    expect(deckAfter(['ana'], cardPassed('ben'))).toEqual({
+      ...deckAfter(['ana']),
+      unsavedSkips: ['ben'],
+    }));
 
   it('keeps only the latest two pages of passed people', () => {
     const many = Array.from({ length: 3 * DISCOVER.pageSize }, (_, index) => `person ${index}`);

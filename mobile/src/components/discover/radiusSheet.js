@@ -1,34 +1,18 @@
 import Slider from '@react-native-community/slider';
 import { DISCOVER } from '@sevenish/domain/limits';
-import { maxRadiusKm } from '@sevenish/domain/premium';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
-import { selectDeck } from '../../store/deck';
-import { filterDeck } from '../../store/discover';
 import { colors, sizes } from '../../theme';
-import { useAccount } from '../auth/hooks/useAccount';
 import Upsell from '../premium/components/upsell';
 import Button from '../ui/button';
-import { useNow } from '../ui/hooks/useNow';
 import IconButton from '../ui/iconButton';
 import Sheet from '../ui/sheet';
 import Stack from '../ui/stack';
 import Text from '../ui/text';
+import { useRadius } from './hooks/useRadius';
 
-const RadiusSheet = ({ navigation }) => {
-  const dispatch = useDispatch();
-  const account = useAccount();
-  const limit = maxRadiusKm(account, useNow());
-  const [wanted, setWanted] = useState(useSelector(selectDeck).filters.radiusKm);
-  const radiusKm = Math.min(wanted, limit);
-  const choose = (km) => setWanted(Math.max(1, Math.min(km, limit)));
-
-  const apply = () => {
-    dispatch(filterDeck({ radiusKm }));
-    navigation.goBack();
-  };
+const RadiusSheet = () => {
+  const { radiusKm, limit, isAtFreeLimit, choose, apply } = useRadius();
 
   return (
     <Sheet
@@ -68,7 +52,7 @@ const RadiusSheet = ({ navigation }) => {
           onPress={() => choose(radiusKm + 1)}
         />
       </Stack>
-      {!account.isPremium && radiusKm === limit && (
+      {isAtFreeLimit && (
         <Upsell
           title="Go further with Premium"
           detail={`Free members see up to ${limit} km. Premium reaches ${DISCOVER.premiumRadiusKm} km.`}

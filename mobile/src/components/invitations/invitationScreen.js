@@ -1,5 +1,6 @@
 import { awaitsAnswerFrom, isOpen } from '@sevenish/domain/invitations';
 import { planKind, planPhrase } from '@sevenish/domain/plans';
+import { countOf } from '@sevenish/domain/words';
 import { StyleSheet } from 'react-native';
 
 import ProposalHistory from './components/proposalHistory';
@@ -64,7 +65,10 @@ const InvitationDetail = ({ invitation, person, onOpenProfile }) => {
         <Row
           icon={planKind(invitation.plan.kind).icon}
           title={headlineOf(invitation, person)}
-          detail={isMyTurn && `Answer by ${nameDay(invitation.expiresAt, now)}`}
+          detail={
+            isMyTurn &&
+            `${countOf(invitation.proposal.slots.length, 'time')} offered · Answer by ${nameDay(invitation.expiresAt, now)}`
+          }
           trailing={
             <IconButton
               name="person-circle-outline"
@@ -108,6 +112,6 @@ const InvitationScreen = ({ route, navigation }) => {
 export default InvitationScreen;
 
 const styles = StyleSheet.create({
-  photo: { flexGrow: 1, minHeight: space(75) },
+  photo: { flexGrow: 1, minHeight: space(55) },
   body: { paddingTop: space(4), paddingBottom: space(1) },
 });

@@ -1,5 +1,6 @@
 import { INVITATION, TEXT } from '@sevenish/domain/limits';
 import { planKind } from '@sevenish/domain/plans';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useOpenInvitations } from './hooks/useInvitations';
@@ -18,6 +19,7 @@ import Section from '../ui/section';
 import Sheet from '../ui/sheet';
 import Strip from '../ui/strip';
 import Text from '../ui/text';
+import AlreadyInvited from './components/alreadyInvited';
 
 const Allowance = () => {
   const { id, isPremium } = useAccount();
@@ -75,7 +77,12 @@ const InviteForm = ({ person, wanted }) => {
 };
 
 const InviteSheet = ({ route }) => {
-  const { person, query } = usePerson(route.params.personId);
+  const { personId, person, query } = usePerson(route.params.personId);
+  const { open } = useOpenInvitations();
+  // As of opening: the invitation that this sheet sends must not count.
+  const [earlier] = useState(open.find(({ userIds }) => userIds.includes(personId)));
+
+  if (earlier) return <AlreadyInvited invitationId={earlier.id} />;
   if (person) return <InviteForm person={person} wanted={route.params.planId} />;
   return (
     <Sheet title="Invite">

@@ -1,3 +1,5 @@
+import { isOpen } from '@sevenish/domain/invitations';
+
 import { useInvitation } from './hooks/useInvitations';
 import { useCounterInvitationMutation } from '../../store/invitations';
 import TimesSheet from '../times/components/timesSheet';
@@ -10,7 +12,7 @@ const ProposeDaySheet = ({ route }) => {
   return (
     <TimesSheet
       title="Propose another day"
-      subject={invitation}
+      subject={invitation && (isOpen(invitation) ? invitation : null)}
       onOffer={(offer) => counterInvitation({ invitationId, proposalId, ...offer })}
     />
   );

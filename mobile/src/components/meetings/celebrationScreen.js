@@ -13,14 +13,16 @@ import Avatar from '../ui/avatar';
 import BackButton from '../ui/backButton';
 import Button from '../ui/button';
 import Gradient from '../ui/gradient';
+import { useClose } from '../ui/hooks/useClose';
 import Missing from '../ui/missing';
 import Screen from '../ui/screen';
 import Stack from '../ui/stack';
 import Text from '../ui/text';
 import { formatDay, formatTime } from '../ui/when';
 
-const CelebrationScreen = ({ route, navigation }) => {
+const CelebrationScreen = ({ route }) => {
   const { meeting, query } = useMeeting(route.params.meetingId);
+  const close = useClose();
   const partner = usePartner(meeting);
   const { addToCalendar, share } = useDateTools(meeting);
 
@@ -62,7 +64,7 @@ const CelebrationScreen = ({ route, navigation }) => {
         <Stack gap={1}>
           <Button kind="inverse" icon="calendar" label="Add to calendar" onPress={addToCalendar} />
           <Button kind="inverseLink" icon="share-social" label="Share my date" onPress={share} />
-          <Button kind="inverseLink" label="Done" onPress={navigation.goBack} />
+          <Button kind="inverseLink" label="Done" onPress={close} />
         </Stack>
       </Gradient>
     </Screen>

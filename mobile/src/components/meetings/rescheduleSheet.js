@@ -1,3 +1,5 @@
+import { isUpcoming } from '@sevenish/domain/meetings';
+
 import { useMeeting } from './hooks/useMeetings';
 import { useCounterMoveMutation, useRescheduleMutation } from '../../store/meetings';
 import TimesSheet from '../times/components/timesSheet';
@@ -16,7 +18,7 @@ const RescheduleSheet = ({ route }) => {
       hint={
         meeting && `Unless you both agree on a new time, ${formatSlot(meeting.startsAt)} stands.`
       }
-      subject={meeting}
+      subject={meeting && (isUpcoming(meeting) ? meeting : null)}
       onOffer={(offer) =>
         proposalId
           ? counterMove({ meetingId, proposalId, ...offer })

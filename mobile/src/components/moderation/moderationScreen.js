@@ -6,7 +6,7 @@ import PhotoItem from './components/photoItem';
 import ReportItem from './components/reportItem';
 import SuspendedItem from './components/suspendedItem';
 import TeamItem from './components/teamItem';
-import { useModerationListInfiniteQuery, useWaitingCountsQuery } from '../../store/moderation';
+import { useQueue } from './hooks/useQueue';
 import Button from '../ui/button';
 import EmptyState from '../ui/emptyState';
 import Header from '../ui/header';
@@ -26,13 +26,7 @@ const LISTS = [
 
 const ModerationScreen = () => {
   const [list, setList] = useState(LISTS[0]);
-  const counts = useWaitingCountsQuery();
-  const query = useModerationListInfiniteQuery(list.id);
-  // A page starts from the top again when the item before it has been deleted.
-  const items = new Map(
-    query.currentData?.pages.flatMap((page) => page.items).map((item) => [item.id, item]),
-  );
-  const refresh = () => Promise.all([counts.refetch(), query.refetch()]);
+  const { query, items, counts, loadMore, refresh } = useQueue(list.id);
 
   return (
     <Screen
@@ -45,17 +39,17 @@ const ModerationScreen = () => {
     >
       <Inset>
         <Segments
-          segments={LISTS.map((one) => ({ ...one, count: counts.data?.[one.id] }))}
+          segments={LISTS.map((one) => ({ ...one, count: counts[one.id] }))}
           current={list.id}
           onChange={(id) => setList(LISTS.find((one) => one.id === id))}
         />
       </Inset>
       <List
         key={list.id}
-        query={{ ...query, data: query.currentData }}
-        sections={[{ data: [...items.values()] }]}
+        query={query}
+        sections={[{ data: items }]}
         header={list.header}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        onEndReached={loadMore}
         renderItem={(item) => <list.Item item={item} />}
         empty={
           <EmptyState icon="checkmark-done" title="All clear" message={list.empty}>

@@ -5,11 +5,13 @@ import {
 } from '../../store/photos';
 import Avatar from '../ui/avatar';
 import { useConfirm } from '../ui/dialog';
+import { useClose } from '../ui/hooks/useClose';
 import Row from '../ui/row';
 import Sheet from '../ui/sheet';
 
-const PhotoMenuSheet = ({ route, navigation }) => {
+const PhotoMenuSheet = ({ route }) => {
   const { photoId } = route.params;
+  const close = useClose();
   const confirm = useConfirm();
   const { data: photos = [] } = useOwnPhotosQuery();
   const [reorderPhotos] = useReorderPhotosMutation();
@@ -19,7 +21,7 @@ const PhotoMenuSheet = ({ route, navigation }) => {
   const moveTo = (place) => () => {
     const photoIds = photos.map(({ id }) => id).filter((id) => id !== photoId);
     photoIds.splice(place, 0, photoId);
-    return reorderPhotos({ photoIds }).unwrap().then(navigation.goBack);
+    return reorderPhotos({ photoIds }).unwrap().then(close);
   };
 
   const askToRemove = () =>
@@ -27,7 +29,7 @@ const PhotoMenuSheet = ({ route, navigation }) => {
       title: 'Remove this photo?',
       message: 'If you add it again, it will need a new approval.',
       confirmLabel: 'Remove',
-      onConfirm: () => removePhoto({ photoId }).unwrap().then(navigation.goBack),
+      onConfirm: () => removePhoto({ photoId }).unwrap().then(close),
     });
 
   return (

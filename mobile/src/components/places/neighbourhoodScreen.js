@@ -6,20 +6,21 @@ import { hasSearchWords, nearestFirst, searchNeighbourhoods } from './search';
 import { useSetNeighbourhoodMutation } from '../../store/profile';
 import EmptyState from '../ui/emptyState';
 import Header from '../ui/header';
+import { useClose } from '../ui/hooks/useClose';
 import Inset from '../ui/inset';
 import List from '../ui/list';
 import Row from '../ui/row';
 import Screen from '../ui/screen';
 import SearchField from '../ui/searchField';
 
-const NeighbourhoodScreen = ({ navigation }) => {
+const NeighbourhoodScreen = () => {
+  const close = useClose();
   const [typed, setTyped] = useState('');
   const [setNeighbourhood] = useSetNeighbourhoodMutation();
   const data = hasSearchWords(typed)
     ? searchNeighbourhoods(typed)
     : nearestFirst(neighbourhoods, metro.centre);
-  const pick = (neighbourhoodId) =>
-    setNeighbourhood({ neighbourhoodId }).unwrap().then(navigation.goBack);
+  const pick = (neighbourhoodId) => setNeighbourhood({ neighbourhoodId }).unwrap().then(close);
 
   return (
     <Screen layout="fixed" header={<Header title="Pick a neighbourhood" exit="close" />}>
@@ -31,7 +32,6 @@ const NeighbourhoodScreen = ({ navigation }) => {
         />
       </Inset>
       <List
-        query={{ data }}
         sections={[{ data }]}
         renderItem={({ id, name }) => <Row icon="location" title={name} onPress={() => pick(id)} />}
         empty={

@@ -1,16 +1,19 @@
 import { TEXT } from '@sevenish/domain/limits';
 import { customPlanInput } from '@sevenish/domain/plans';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useOwnPlansQuery, useSaveCustomPlanMutation } from '../../store/profile';
 import Submit from '../ui/form/submit';
 import TextField from '../ui/form/textField';
 import { useActionForm } from '../ui/hooks/useActionForm';
+import { useClose } from '../ui/hooks/useClose';
 import { useLeaveGuard } from '../ui/hooks/useLeaveGuard';
-import { useRequestId } from '../ui/hooks/useRequestId';
 import Sheet from '../ui/sheet';
 
-const CustomPlanForm = ({ plan, onSaved }) => {
-  const newId = useRequestId();
+const CustomPlanForm = ({ plan }) => {
+  const [newId] = useState(randomUUID);
+  const close = useClose();
   const [saveCustomPlan] = useSaveCustomPlanMutation();
 
   const form = useActionForm({
@@ -20,9 +23,10 @@ const CustomPlanForm = ({ plan, onSaved }) => {
       title: plan?.customTitle ?? '',
       description: plan?.customDescription ?? '',
     },
-    onSubmit: (input) => saveCustomPlan(input).unwrap().then(onSaved),
+    onSubmit: (input) => saveCustomPlan(input).unwrap(),
+    onDone: close,
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Sheet
@@ -48,9 +52,9 @@ const CustomPlanForm = ({ plan, onSaved }) => {
   );
 };
 
-const CustomPlanSheet = ({ route, navigation }) => {
+const CustomPlanSheet = ({ route }) => {
   const plan = useOwnPlansQuery().data?.find(({ id }) => id === route.params?.planId);
-  return <CustomPlanForm key={plan?.id} plan={plan} onSaved={navigation.goBack} />;
+  return <CustomPlanForm key={plan?.id} plan={plan} />;
 };
 
 export default CustomPlanSheet;

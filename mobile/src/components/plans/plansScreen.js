@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import CustomPlans from './components/customPlans';
 import TemplatesField from './components/templatesField';
 import { useTemplatesForm } from './hooks/useTemplatesForm';
 import { useOwnPlansQuery } from '../../store/profile';
 import Submit from '../ui/form/submit';
 import Header from '../ui/header';
+import { useClose } from '../ui/hooks/useClose';
 import { useLeaveGuard } from '../ui/hooks/useLeaveGuard';
 import Missing from '../ui/missing';
 import Screen from '../ui/screen';
@@ -14,12 +13,12 @@ import { showToast } from '../ui/toast';
 const TITLE = 'My plans';
 
 const Catalogue = ({ plans }) => {
-  const navigation = useNavigation();
-  const form = useTemplatesForm(plans, () => {
-    showToast('Your plans are saved.');
-    navigation.goBack();
+  const close = useClose();
+  const form = useTemplatesForm(plans, {
+    onSaved: () => showToast('Your plans are saved.'),
+    onDone: close,
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Screen

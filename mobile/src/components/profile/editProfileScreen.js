@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { aboutInput, privacyInput } from '@sevenish/domain/profile';
 
 import AboutFields, { aboutValuesOf } from './components/aboutFields';
@@ -10,6 +9,7 @@ import PhotoGrid from '../photos/components/photoGrid';
 import Submit from '../ui/form/submit';
 import Header from '../ui/header';
 import { useActionForm } from '../ui/hooks/useActionForm';
+import { useClose } from '../ui/hooks/useClose';
 import { useLeaveGuard } from '../ui/hooks/useLeaveGuard';
 import Missing from '../ui/missing';
 import Screen from '../ui/screen';
@@ -19,7 +19,7 @@ const TITLE = 'Edit profile';
 const schema = aboutInput.extend(privacyInput.shape);
 
 const ProfileForm = ({ profile, photos }) => {
-  const navigation = useNavigation();
+  const close = useClose();
   const [saveAbout] = useSaveAboutMutation();
   const [savePrivacy] = useSavePrivacyMutation();
 
@@ -30,10 +30,10 @@ const ProfileForm = ({ profile, photos }) => {
       await savePrivacy(privacyValuesOf(values)).unwrap();
       await saveAbout(aboutValuesOf(values)).unwrap();
       showToast('Your profile is saved.');
-      navigation.goBack();
     },
+    onDone: close,
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Screen

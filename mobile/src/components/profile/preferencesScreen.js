@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { preferencesInput } from '@sevenish/domain/preferences';
 
 import PreferenceFields, { preferenceValuesOf } from './components/preferenceFields';
@@ -7,6 +6,7 @@ import Submit from '../ui/form/submit';
 import Header from '../ui/header';
 import Hint from '../ui/hint';
 import { useActionForm } from '../ui/hooks/useActionForm';
+import { useClose } from '../ui/hooks/useClose';
 import { useLeaveGuard } from '../ui/hooks/useLeaveGuard';
 import Missing from '../ui/missing';
 import Screen from '../ui/screen';
@@ -15,7 +15,7 @@ import { showToast } from '../ui/toast';
 const TITLE = 'Preferences';
 
 const PreferencesForm = ({ profile }) => {
-  const navigation = useNavigation();
+  const close = useClose();
   const [savePreferences] = useSavePreferencesMutation();
 
   const form = useActionForm({
@@ -24,10 +24,10 @@ const PreferencesForm = ({ profile }) => {
     onSubmit: async (preferences) => {
       await savePreferences(preferences).unwrap();
       showToast('Your preferences are saved.');
-      navigation.goBack();
     },
+    onDone: close,
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Screen

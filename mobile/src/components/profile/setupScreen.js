@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import AboutStep from './components/aboutStep';
 import PlansStep from './components/plansStep';
@@ -7,6 +8,7 @@ import StepIndicator from './components/stepIndicator';
 import { useOwnProfile } from './hooks/useOwnProfile';
 import Pending from '../ui/pending';
 import Screen from '../ui/screen';
+import Stack from '../ui/stack';
 
 const STEPS = [
   { label: 'You', Step: AboutStep },
@@ -22,7 +24,6 @@ const firstUnfinishedStep = ({ profile, photos, plans }) => {
 
 const Steps = ({ own }) => {
   const [index, setIndex] = useState(() => firstUnfinishedStep(own));
-  const { Step } = STEPS[index];
   const header = (
     <StepIndicator
       labels={STEPS.map(({ label }) => label)}
@@ -30,7 +31,13 @@ const Steps = ({ own }) => {
       onBack={() => setIndex(index - 1)}
     />
   );
-  return <Step {...own} header={header} onDone={() => setIndex(index + 1)} />;
+
+  // All stay mounted, so that going back loses nothing that was filled in.
+  return STEPS.map(({ label, Step }, place) => (
+    <Stack key={label} fill style={place !== index && styles.hidden}>
+      <Step {...own} header={header} onDone={() => setIndex(place + 1)} />
+    </Stack>
+  ));
 };
 
 const SetupScreen = () => {
@@ -44,3 +51,7 @@ const SetupScreen = () => {
 };
 
 export default SetupScreen;
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -8,6 +8,7 @@ import RadioField from '../ui/form/radioField';
 import Submit from '../ui/form/submit';
 import TextField from '../ui/form/textField';
 import { useActionForm } from '../ui/hooks/useActionForm';
+import { useClose } from '../ui/hooks/useClose';
 import { useLeaveGuard } from '../ui/hooks/useLeaveGuard';
 import { useRequestId } from '../ui/hooks/useRequestId';
 import Sheet from '../ui/sheet';
@@ -15,28 +16,30 @@ import SwitchRow from '../ui/switchRow';
 import Text from '../ui/text';
 import { showToast } from '../ui/toast';
 
+const schema = reportInput.omit({ requestId: true });
+
 const ReportSheet = ({ route, navigation }) => {
   const { personId, person, name } = usePerson(route.params.personId);
+  const close = useClose();
+  const withRequestId = useRequestId();
   const [report] = useReportMutation();
 
   const form = useActionForm({
-    schema: reportInput,
+    schema,
     defaultValues: {
-      requestId: useRequestId(),
       personId,
       reason: null,
       text: '',
       alsoBlock: false,
     },
     onSubmit: async (input) => {
-      await report(input).unwrap();
+      await report(withRequestId(input)).unwrap();
       showToast('Thank you. A moderator will look at this.');
-      if (input.alsoBlock) navigation.popToTop();
-      else navigation.goBack();
     },
+    onDone: ({ alsoBlock }) => (alsoBlock ? navigation.popToTop() : close()),
   });
   const { field: alsoBlock } = useController({ control: form.control, name: 'alsoBlock' });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Sheet

@@ -1,23 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { useClose } from './hooks/useClose';
 import IconButton from './iconButton';
 
-const BackButton = ({ closes, ...props }) => {
-  const navigation = useNavigation();
-  // A link can open a screen with nothing under it.
-  const leave = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.replace(navigation.getState().routeNames[0]);
-
-  return (
-    <IconButton
-      name={closes ? 'close' : 'chevron-back'}
-      label={closes ? 'Close' : 'Back'}
-      onPress={leave}
-      {...props}
-    />
-  );
-};
+const BackButton = ({ closes, ...props }) => (
+  <IconButton
+    name={closes ? 'close' : 'chevron-back'}
+    label={closes ? 'Close' : 'Back'}
+    onPress={useClose()}
+    {...props}
+  />
+);
 
 export default BackButton;

@@ -18,14 +18,15 @@ const KINDS = {
 };
 
 /** `shares` is how much of a row's spare width it takes. */
-const Button = ({ label, icon, kind = 'primary', isSmall, shares, onPress, ...props }) => {
-  const { press, isBusy } = usePress(onPress);
+const Button = ({ label, icon, kind = 'primary', isSmall, isBusy, shares, onPress, ...props }) => {
+  const pressing = usePress(onPress);
+  const isWaiting = isBusy || pressing.isBusy;
   const { ground, ink } = KINDS[kind];
 
   return (
     <Touchable
-      onPress={press}
-      aria-busy={isBusy}
+      onPress={pressing.press}
+      aria-busy={isWaiting}
       style={[
         styles.button,
         isSmall && styles.small,
@@ -33,7 +34,7 @@ const Button = ({ label, icon, kind = 'primary', isSmall, shares, onPress, ...pr
       ]}
       {...props}
     >
-      {isBusy ? (
+      {isWaiting ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} />

@@ -11,6 +11,7 @@ const DialogContext = createContext(null);
 
 /**
  * Asks before something that cannot be undone. The dialog stays, busy, until `onConfirm` is done.
+ * Null in place of a question closes it.
  *
  * @returns {(question: { title: string, message: string, confirmLabel: string, confirmKind?: string, cancelLabel?: string, onConfirm: Function }) => void}
  */
@@ -18,7 +19,8 @@ export const useConfirm = () => use(DialogContext);
 
 const DialogProvider = ({ children }) => {
   const [question, setQuestion] = useState(null);
-  const close = () => setQuestion(null);
+  // Answering one question can raise the next, which must stay.
+  const close = () => setQuestion((current) => (current === question ? null : current));
   const confirm = async () => {
     try {
       await question.onConfirm();

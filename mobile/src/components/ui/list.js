@@ -18,7 +18,7 @@ const List = ({ query, sections, renderItem, empty, onEndReached, header }) => (
     renderSectionHeader={({ section }) => section.title && <Section title={section.title} />}
     stickySectionHeadersEnabled={false}
     ListHeaderComponent={header}
-    ListEmptyComponent={query.data ? empty : <Pending query={query} />}
+    ListEmptyComponent={query && !query.data ? <Pending query={query} /> : empty}
     onEndReached={onEndReached}
     keyboardShouldPersistTaps="handled"
     tabIndex={0}

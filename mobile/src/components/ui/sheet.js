@@ -9,6 +9,7 @@ import BackButton from './backButton';
 import Stack from './stack';
 import Text from './text';
 import { colors, edge, radii, space } from '../../theme';
+import { useClose } from './hooks/useClose';
 
 const SLIDE = { duration: 220 };
 
@@ -19,14 +20,17 @@ const Handle = () => <View style={styles.handle} />;
 /** The frame of a screen that slides up over the one before. Being a screen, it is closed by Back. */
 const Sheet = ({ title, leading, footer, children }) => {
   const navigation = useNavigation();
+  const close = useClose();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const [screenHeight, setScreenHeight] = useState(0);
+  // Until then a tap outside it is the second half of the double tap that opened it.
+  const [hasSettled, setHasSettled] = useState(false);
   const sheet = useRef(null);
   const body = useRef(null);
 
   const onDraggedShut = () => {
-    navigation.goBack();
+    close();
     // Unsaved changes keep the screen, so the sheet has to come back.
     if (navigation.isFocused()) sheet.current?.expand();
   };
@@ -40,7 +44,7 @@ const Sheet = ({ title, leading, footer, children }) => {
         aria-hidden
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
-        onPress={navigation.goBack}
+        onPress={() => hasSettled && close()}
       />
       {screenHeight > 0 && (
         <BottomSheet
@@ -48,6 +52,7 @@ const Sheet = ({ title, leading, footer, children }) => {
           enablePanDownToClose
           overDragResistanceFactor={0}
           enableContentPanningGesture={false}
+          onChange={() => setHasSettled(true)}
           onClose={onDraggedShut}
           animationConfigs={SLIDE}
           backgroundComponent={Ground}

@@ -7,7 +7,7 @@ const Strip = (props) => (
   <View style={styles.frame}>
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
@@ -19,5 +19,7 @@ export default Strip;
 
 const styles = StyleSheet.create({
   frame: { marginHorizontal: -edge },
+  // A mouse has nothing but the bar to scroll it by.
+  scroller: { scrollbarWidth: 'thin' },
   content: { gap: space(2), paddingHorizontal: edge },
 });

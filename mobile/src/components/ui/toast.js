@@ -6,7 +6,7 @@ import Icon from './icon';
 import Stack from './stack';
 import Text from './text';
 import Touchable from './touchable';
-import { colors, edge, radii, shadow, space } from '../../theme';
+import { colors, radii, shadow, sizes, space } from '../../theme';
 
 const SHOWN_FOR = 4000;
 
@@ -31,9 +31,9 @@ const Toast = ({ message: { message, symbol, onPress } }) => {
   };
 
   return (
-    <View role="alert" style={{ marginTop: top + space(2) }}>
+    <View role="alert" style={[styles.frame, { marginTop: top + space(1) }]}>
       <Touchable onPress={open} style={styles.toast}>
-        <Stack row gap={3}>
+        <Stack row gap={2}>
           <Icon name={symbol} color="background" />
           <Text variant="label" color="background">
             {message}
@@ -49,10 +49,14 @@ const Toasts = () => <FlashMessage position="top" duration={SHOWN_FOR} MessageCo
 export default Toasts;
 
 const styles = StyleSheet.create({
+  // Between a header's two buttons, so that Back and the menu stay in reach.
+  frame: { marginHorizontal: sizes.touch + space(3) },
   toast: {
     ...shadow,
-    marginHorizontal: edge,
-    padding: space(3.5),
+
+    minHeight: sizes.control,
+    paddingHorizontal: space(3),
+    paddingVertical: space(2),
     borderRadius: radii.control,
     backgroundColor: colors.ink,
   },

@@ -54,6 +54,6 @@ const ChatMeeting = ({ meeting }) => {
 export default ChatMeeting;
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '65%' },
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '80%' },
   content: { paddingHorizontal: edge, paddingVertical: space(3) },
 });

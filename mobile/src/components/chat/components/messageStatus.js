@@ -25,7 +25,7 @@ const MessageStatus = ({ message }) => {
   return (
     <Stack row wrap style={styles.refused}>
       <Text variant="label" color="danger">
-        Not delivered
+        Not delivered. They aren’t taking messages now.
       </Text>
       <Button
         kind="link"

@@ -1,3 +1,4 @@
+import { userIdsOf } from '@sevenish/domain/pair';
 import { useSelector } from 'react-redux';
 
 import { useConversationsQuery } from '../../../store/chats';
@@ -15,7 +16,7 @@ export const useChatList = () => {
   const open = query.data ?? [];
   const closed = [...refusedIn]
     .filter((id) => !open.some((chat) => chat.id === id))
-    .map((id) => ({ id, userIds: id.split('_'), unread: {} }));
+    .map((id) => ({ id, userIds: userIdsOf(id), unread: {} }));
 
   return {
     query,

@@ -43,6 +43,8 @@ const SwipeAway = ({ under, onSwiped, children }) => {
     });
 
   const thrown = useAnimatedStyle(() => ({
+    // Or letting go of the mouse would click whatever the drag began on.
+    pointerEvents: Math.abs(offset.get()) > SLOP ? 'none' : 'auto',
     transform: [{ translateX: offset.get() }, { rotate: `${offset.get() / POINTS_PER_DEGREE}deg` }],
   }));
 
@@ -53,7 +55,9 @@ const SwipeAway = ({ under, onSwiped, children }) => {
     >
       {under && <Image source={under} accessibilityLabel="" loading="eager" style={styles.under} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.fill, thrown]}>{children(height)}</Animated.View>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, thrown]}>{children(height)}</Animated.View>
+        </View>
       </GestureDetector>
     </View>
   );

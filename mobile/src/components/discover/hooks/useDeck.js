@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { MINUTE } from '@sevenish/domain/durations';
-import { DISCOVER } from '@sevenish/domain/limits';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useRadiusLimit } from './useRadius';
 import { selectIsConnected, selectIsInFront } from '../../../store/connection';
 import { selectDeck } from '../../../store/deck';
 import { filterDeck, loadDeck, passCard } from '../../../store/discover';
@@ -32,7 +32,7 @@ const useSearchBasis = () => {
 export const useDeck = () => {
   const dispatch = useDispatch();
   const { filters, cards, hasMore, loadedAt, request, failure } = useSelector(selectDeck);
-  const { isPremium } = useAccount();
+  const radiusLimit = useRadiusLimit();
   const now = useNow();
   const reload = () => dispatch(loadDeck());
 
@@ -61,7 +61,7 @@ export const useDeck = () => {
     query: { error: failure, refetch: reload },
     filters: {
       ...filters,
-      radiusKm: isPremium ? filters.radiusKm : Math.min(filters.radiusKm, DISCOVER.freeRadiusKm),
+      radiusKm: Math.min(filters.radiusKm, radiusLimit),
     },
     filter: (change) => dispatch(filterDeck(change)),
     pass: () => dispatch(passCard(card.id)),

@@ -9,9 +9,11 @@ import {
 } from '../../../store/invitations';
 import { useSlotChoice } from '../../times/hooks/useSlotChoice';
 import { useConfirm } from '../../ui/dialog';
+import { useClose } from '../../ui/hooks/useClose';
 
 export const useInvitationAnswers = (invitation, person) => {
   const navigation = useNavigation();
+  const close = useClose();
   const confirm = useConfirm();
   const [acceptInvitation] = useAcceptInvitationMutation();
   const [declineInvitation] = useDeclineInvitationMutation();
@@ -34,14 +36,17 @@ export const useInvitationAnswers = (invitation, person) => {
         title: 'Decline this invitation?',
         message: `${person.displayName} won’t be able to invite you again for ${describeWait(INVITATION.pauseAfterDecline)}.`,
         confirmLabel: 'Decline invitation',
-        onConfirm: () => declineInvitation(answer).unwrap().then(navigation.goBack),
+        onConfirm: () =>
+          declineInvitation({ ...answer, personId: person.id })
+            .unwrap()
+            .then(close),
       }),
     withdraw: () =>
       confirm({
         title: 'Withdraw these times?',
         message: 'That ends the invitation for you both.',
         confirmLabel: 'Withdraw invitation',
-        onConfirm: () => withdrawInvitation(answer).unwrap().then(navigation.goBack),
+        onConfirm: () => withdrawInvitation(answer).unwrap().then(close),
       }),
   };
 };

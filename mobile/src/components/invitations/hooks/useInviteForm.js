@@ -12,9 +12,12 @@ import { useNow } from '../../ui/hooks/useNow';
 import { useRequestId } from '../../ui/hooks/useRequestId';
 import { showToast } from '../../ui/toast';
 
+const schema = sendInvitationInput.omit({ requestId: true });
+
 /** `wanted` is the plan, or the kind of plan, to start on. */
 export const useInviteForm = (person, wanted) => {
   const navigation = useNavigation();
+  const withRequestId = useRequestId();
   const [sendInvitation] = useSendInvitationMutation();
   const { data: ownPlans = [] } = useOwnPlansQuery();
 
@@ -24,21 +27,20 @@ export const useInviteForm = (person, wanted) => {
   const firstPlan = plans.find(({ id, kind }) => wanted === id || wanted === kind) ?? plans[0];
 
   const form = useActionForm({
-    schema: sendInvitationInput,
+    schema,
     defaultValues: {
-      requestId: useRequestId(),
       personId: person.id,
       planId: firstPlan?.id ?? '',
       slots: [],
       note: '',
     },
     onSubmit: async (input) => {
-      await sendInvitation(input).unwrap();
+      await sendInvitation(withRequestId(input)).unwrap();
       showToast(`Your invitation is on its way to ${person.displayName}.`);
-      navigation.popTo('Tabs', { screen: 'Invitations', params: { tab: 'sent' } });
     },
+    onDone: () => navigation.popTo('Tabs', { screen: 'Invitations', params: { tab: 'sent' } }),
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return { form, plans };
 };

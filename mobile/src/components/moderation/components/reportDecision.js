@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { SUSPENSION_REASONS } from '@sevenish/domain/moderation';
 
 import { useDecideReportMutation } from '../../../store/moderation';
 import Button from '../../ui/button';
 import ButtonRow from '../../ui/buttonRow';
 import { useConfirm } from '../../ui/dialog';
+import { useClose } from '../../ui/hooks/useClose';
 
 const ReportDecision = ({ report: { id: reportId, person, isSuspended, reason } }) => {
-  const navigation = useNavigation();
+  const close = useClose();
   const confirm = useConfirm();
   const [decideReport] = useDecideReportMutation();
-  const decide = (outcome) => () =>
-    decideReport({ reportId, outcome }).unwrap().then(navigation.goBack);
+  const decide = (outcome) => () => decideReport({ reportId, outcome }).unwrap().then(close);
 
   const askToSuspend = () =>
     confirm({

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { useNotifications } from './useNotifications';
 import { readClock } from '../../../store/clock';
-import { fetchPerson } from '../../../store/people';
+import { savedCardOf } from '../../../store/people';
 import { useOnChange } from '../../ui/hooks/useOnChange';
 import { showToast } from '../../ui/toast';
 import { iconOf, routeOf } from '../destinations';
@@ -31,7 +31,7 @@ export const useNotificationToasts = () => {
     const isNews = newest?.createdAt > Math.max(newestBefore, dispatch(readClock()) - NEWS_FOR);
     if (!isNews || newest.readAt) return;
 
-    const actor = newest.actorId && (await dispatch(fetchPerson(newest.actorId)));
+    const actor = newest.actorId && (await dispatch(savedCardOf(newest.actorId)));
     if (isOnScreen(newest, navigation.getCurrentRoute())) return;
     showToast(describeNotification(newest, actor?.displayName), {
       symbol: iconOf(newest),

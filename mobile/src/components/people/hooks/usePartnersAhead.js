@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useConversationsQuery } from '../../../store/chats';
 import { useOpenInvitationsQuery } from '../../../store/invitations';
 import { useUpcomingMeetingsQuery } from '../../../store/meetings';
-import { saveAhead } from '../../../store/people';
+import { savedCardOf } from '../../../store/people';
 import { useAccount } from '../../auth/hooks/useAccount';
 
 /** Saves the cards of everyone in the member's lists, so that each tab has its names at once, and offline. */
@@ -19,6 +19,7 @@ export const usePartnersAhead = () => {
 
   useEffect(() => {
     const shared = [invitations, meetings, conversations].flatMap((list) => list ?? []);
-    dispatch(saveAhead(shared.map((one) => partnerIn(one, userId))));
+    const partnerIds = shared.map((one) => partnerIn(one, userId)).filter(Boolean);
+    partnerIds.forEach((personId) => dispatch(savedCardOf(personId)));
   }, [dispatch, userId, invitations, meetings, conversations, peopleRevision]);
 };

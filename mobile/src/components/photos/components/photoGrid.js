@@ -20,9 +20,9 @@ const STATUS_PILLS = {
 };
 
 const STAGES = {
-  waiting: { pill: { label: 'Waiting' }, progress: 0.05 },
-  preparing: { pill: { label: 'Preparing', tone: 'accent' }, progress: 0.3 },
-  uploading: { pill: { label: 'Uploading', tone: 'accent' }, progress: 0.7 },
+  waiting: { pill: { label: 'Waiting' }, isBusy: true },
+  preparing: { pill: { label: 'Preparing', tone: 'accent' }, isBusy: true },
+  uploading: { pill: { label: 'Uploading', tone: 'accent' }, isBusy: true },
   failed: { pill: { label: 'Failed', tone: 'danger' } },
 };
 

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, space } from '../../../theme';
 import Icon from '../../ui/icon';
 import Pill from '../../ui/pill';
 import Touchable from '../../ui/touchable';
 
-const PhotoTile = ({ url, label, pill, progress, onPress }) => {
+const PhotoTile = ({ url, label, pill, isBusy, onPress }) => {
   const Frame = onPress ? Touchable : View;
   return (
     <View style={styles.cell}>
@@ -21,12 +21,12 @@ const PhotoTile = ({ url, label, pill, progress, onPress }) => {
         ) : (
           <Icon name="add" size="large" color="accent" />
         )}
+        {isBusy && <ActivityIndicator aria-hidden color={colors.onPrimary} style={styles.busy} />}
         {pill && (
           <View style={styles.status}>
             <Pill {...pill} />
           </View>
         )}
-        {progress && <View style={[styles.progress, { width: `${progress * 100}%` }]} />}
       </Frame>
     </View>
   );
@@ -46,11 +46,5 @@ const styles = StyleSheet.create({
   },
   empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primary },
   status: { position: 'absolute', left: space(1.5), right: space(1.5), bottom: space(2) },
-  progress: {
-    position: 'absolute',
-    left: 0,
-    bottom: 0,
-    height: space(1),
-    backgroundColor: colors.primary,
-  },
+  busy: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
 });

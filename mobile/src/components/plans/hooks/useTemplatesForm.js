@@ -3,7 +3,7 @@ import { PLAN_TEMPLATES, tickedPlansInput } from '@sevenish/domain/plans';
 import { useTickPlansMutation } from '../../../store/profile';
 import { useActionForm } from '../../ui/hooks/useActionForm';
 
-export const useTemplatesForm = (ownPlans, onSaved) => {
+export const useTemplatesForm = (ownPlans, { onSaved, onDone }) => {
   const [tickPlans] = useTickPlansMutation();
   const isTicked = (id) => ownPlans.some(({ templateId }) => templateId === id);
 
@@ -14,5 +14,6 @@ export const useTemplatesForm = (ownPlans, onSaved) => {
       await tickPlans(input).unwrap();
       onSaved(input.templateIds);
     },
+    onDone,
   });
 };

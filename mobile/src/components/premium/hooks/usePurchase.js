@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { usePurchaseMutation, useRestorePurchaseMutation } from '../../../store/premium';
 import { useAccount } from '../../auth/hooks/useAccount';
+import { useClose } from '../../ui/hooks/useClose';
 import { useOnChange } from '../../ui/hooks/useOnChange';
 import { showToast } from '../../ui/toast';
 
 export const usePurchase = () => {
-  const navigation = useNavigation();
+  const close = useClose();
   const [purchase] = usePurchaseMutation();
   const [restorePurchase] = useRestorePurchaseMutation();
 
@@ -14,7 +13,7 @@ export const usePurchase = () => {
   useOnChange(useAccount().isPremium, (wasPremium) => {
     if (wasPremium) return;
     showToast('Welcome to Premium.', { symbol: 'sparkles' });
-    navigation.goBack();
+    close();
   });
 
   return {

@@ -8,12 +8,12 @@ import Submit from '../../ui/form/submit';
 import Screen from '../../ui/screen';
 
 const PlansStep = ({ profile, plans, header, onDone }) => {
-  const form = useTemplatesForm(plans, (templateIds) => {
+  const requireBoth = (templateIds) => {
     if (templateIds.length === 0) throw new Refusal('invalid', 'Pick at least one plan.');
     if (profile.lat === null)
       throw new Refusal('invalid', 'Use your location or pick a neighbourhood.');
-    onDone();
-  });
+  };
+  const form = useTemplatesForm(plans, { onSaved: requireBoth, onDone });
 
   return (
     <Screen header={header} footer={<Submit form={form} label="Continue" />}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { offerFields } from '@sevenish/domain/proposals';
 import * as z from 'zod';
 
@@ -8,28 +7,30 @@ import Avatar from '../../ui/avatar';
 import Submit from '../../ui/form/submit';
 import Hint from '../../ui/hint';
 import { useActionForm } from '../../ui/hooks/useActionForm';
+import { useClose } from '../../ui/hooks/useClose';
 import { useLeaveGuard } from '../../ui/hooks/useLeaveGuard';
 import { useRequestId } from '../../ui/hooks/useRequestId';
 import Sheet from '../../ui/sheet';
 import { showToast } from '../../ui/toast';
 
-const schema = z.object(offerFields);
+const schema = z.object({ slots: offerFields.slots });
 
 /** Offers new times for `subject`, an invitation or a meeting. */
 const TimesSheet = ({ title, hint, subject, onOffer }) => {
-  const navigation = useNavigation();
+  const close = useClose();
+  const withRequestId = useRequestId();
   const { personId, person, name } = usePartner(subject);
 
   const form = useActionForm({
     schema,
-    defaultValues: { requestId: useRequestId(), slots: [] },
+    defaultValues: { slots: [] },
     onSubmit: async (offer) => {
-      await onOffer(offer).unwrap();
+      await onOffer(withRequestId(offer)).unwrap();
       showToast(`Your times are on their way to ${name}.`);
-      navigation.goBack();
     },
+    onDone: close,
   });
-  useLeaveGuard(form.control);
+  useLeaveGuard(form);
 
   return (
     <Sheet

@@ -1,26 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { showFailure } from '../toast';
+import { usePress } from './usePress';
 
 /**
  * A form that is checked by the server's own schema. What the server refuses shows under the field
- * that it names, or else in `FormError`, and what was typed stays.
+ * that it names, or else above `Submit`, and what was typed stays.
+ * `onDone` follows a successful `onSubmit`, if the form is still in front.
  */
-export const useActionForm = ({ schema, defaultValues, onSubmit }) => {
+export const useActionForm = ({ schema, defaultValues, onSubmit, onDone }) => {
+  const navigation = useNavigation();
   const form = useForm({ defaultValues, resolver: zodResolver(schema, undefined, { raw: true }) });
+  const wasSent = useRef(false);
 
-  const showRefusal = (failure) => {
-    const named = Object.entries(failure.fields ?? {}).filter(([field]) => field in defaultValues);
-    named.forEach(([field, message]) => form.setError(field, { message }));
-    if (named.length === 0)
-      form.setError('root', { type: failure.reason, message: failure.message });
+  const showRefusal = ({ reason, message, fields = {} }) => {
+    const named = Object.keys(fields).filter((field) => field in defaultValues);
+    named.forEach((field) => form.setError(field, { message: fields[field] }));
+    if (named.length === 0) form.setError('root', { type: reason, message });
   };
 
-  const submit = form.handleSubmit((values) =>
-    onSubmit(values).catch((failure) =>
-      failure.reason ? showRefusal(failure) : showFailure(failure),
-    ),
-  );
-  return { ...form, submit: () => submit() };
+  const send = async (values) => {
+    try {
+      await onSubmit(values);
+    } catch (failure) {
+      if (!failure.reason) throw failure;
+      showRefusal(failure);
+      return;
+    }
+    wasSent.current = true;
+    if (navigation.isFocused()) onDone?.(values);
+  };
+
+  const { press: submit, isBusy } = usePress(() => form.handleSubmit(send)());
+  return { ...form, submit, isBusy, wasSent };
 };

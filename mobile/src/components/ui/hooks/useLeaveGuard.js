@@ -4,18 +4,20 @@ import { useFormState } from 'react-hook-form';
 import { useConfirm } from '../dialog';
 
 /** Asks before a form's unsaved changes are left behind, however the screen is left. */
-export const useLeaveGuard = (control) => {
+export const useLeaveGuard = ({ control, wasSent }) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
 
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) =>
-    confirm({
+  usePreventRemove(isDirty, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (wasSent.current) return leave();
+    return confirm({
       title: 'Leave without saving?',
       message: 'What you filled in will be lost.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+      onConfirm: leave,
+    });
+  });
 };

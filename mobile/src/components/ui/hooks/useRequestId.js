@@ -1,5 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef } from 'react';
 
-/** One id for the life of a form, by which the server knows a retry from a second request. */
-export const useRequestId = () => useState(randomUUID)[0];
+/**
+ * Adds a `requestId` to an input. The same input gets the same id, by which the server knows a retry.
+ * A changed one is a new request, so that an edit is never mistaken for what was already sent.
+ */
+export const useRequestId = () => {
+  const last = useRef({});
+  return (input) => {
+    const content = JSON.stringify(input);
+    if (last.current.content !== content) last.current = { content, requestId: randomUUID() };
+    return { ...input, requestId: last.current.requestId };
+  };
+};
