@@ -16,6 +16,14 @@ export const outboxSlice = createSlice({
 
 export const selectOutbox = outboxSlice.selectSlice;
 
+export const selectChatsWithRefusals = (state) => [
+  ...new Set(
+    selectOutbox(state)
+      .filter((message) => message.state === 'refused')
+      .map(({ conversationId }) => conversationId),
+  ),
+];
+
 export const closeOutbox =
   () =>
   (_dispatch, _getState, { outbox }) =>

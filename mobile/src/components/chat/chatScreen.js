@@ -3,18 +3,16 @@ import ChatMeeting from './components/chatMeeting';
 import Composer from './components/composer';
 import MessageList from './components/messageList';
 import QuickReplies from './components/quickReplies';
-import { useChat } from './hooks/useChat';
+import { useConversation } from './hooks/useConversation';
 import { useUpcomingMeetings } from '../meetings/hooks/useMeetings';
 import Button from '../ui/button';
 import Hint from '../ui/hint';
 import Inset from '../ui/inset';
-import Pending from '../ui/pending';
 import Screen from '../ui/screen';
 
 const ChatScreen = ({ route, navigation }) => {
   const { personId } = route.params;
-  const { conversationId, conversation, isClosed, query, messages, showEarlier } =
-    useChat(personId);
+  const { conversationId, isClosed, clearedAt } = useConversation(personId);
   const { upcoming, myTurn } = useUpcomingMeetings();
   const meeting = [...myTurn, ...upcoming].find(({ userIds }) => userIds.includes(personId));
 
@@ -30,7 +28,7 @@ const ChatScreen = ({ route, navigation }) => {
   return (
     <Screen layout="fixed" header={<ChatHeader personId={personId} />} footer={footer}>
       {meeting && <ChatMeeting key={meeting.id} meeting={meeting} />}
-      {!meeting && conversation && (
+      {!meeting && !isClosed && (
         <Inset>
           <Button
             kind="link"
@@ -41,11 +39,7 @@ const ChatScreen = ({ route, navigation }) => {
           />
         </Inset>
       )}
-      {query.data || messages.length > 0 ? (
-        <MessageList messages={messages} onEndReached={showEarlier} />
-      ) : (
-        <Pending query={query} />
-      )}
+      <MessageList conversationId={conversationId} personId={personId} clearedAt={clearedAt} />
     </Screen>
   );
 };

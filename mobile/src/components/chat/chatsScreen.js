@@ -7,14 +7,16 @@ import List from '../ui/list';
 import Screen from '../ui/screen';
 
 const ChatsScreen = ({ navigation }) => {
-  const { query, chats } = useChatList();
+  const { query, chats, refusedIn } = useChatList();
   return (
     <Screen layout="fixed" header={<Header title="Chats" />}>
       <List
         query={query}
         sections={[{ data: chats }]}
         onEndReached={query.loadMore}
-        renderItem={(conversation) => <ChatRow conversation={conversation} />}
+        renderItem={(conversation) => (
+          <ChatRow conversation={conversation} hasRefused={refusedIn.includes(conversation.id)} />
+        )}
         empty={
           <EmptyState
             icon="chatbubbles"

@@ -20,6 +20,8 @@ const List = ({ query, sections, renderItem, empty, onEndReached, header }) => (
     ListHeaderComponent={header}
     ListEmptyComponent={query && !query.data ? <Pending query={query} /> : empty}
     onEndReached={onEndReached}
+    onEndReachedThreshold={1}
+    windowSize={5}
     keyboardShouldPersistTaps="handled"
     tabIndex={0}
     contentContainerStyle={styles.content}

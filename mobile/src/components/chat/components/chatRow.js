@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useUserId } from '../../auth/hooks/useAccount';
@@ -12,19 +13,18 @@ import Stack from '../../ui/stack';
 import Text from '../../ui/text';
 import { formatPast } from '../../ui/when';
 
-const previewOf = ({ lastMessage, hasRefused }, userId) => {
-  if (hasRefused) return 'Not delivered';
+const previewOf = ({ lastMessage }, userId) => {
   if (!lastMessage) return 'Say hello';
   return lastMessage.senderId === userId ? `You: ${lastMessage.body}` : lastMessage.body;
 };
 
-const ChatRow = ({ conversation }) => {
+const ChatRow = ({ conversation, hasRefused }) => {
   const navigation = useNavigation();
   const userId = useUserId();
   const now = useNow();
   const { personId, person, name } = usePartner(conversation);
   const unread = conversation.unread[userId];
-  const preview = previewOf(conversation, userId);
+  const preview = hasRefused ? 'Not delivered' : previewOf(conversation, userId);
 
   return (
     <Card>
@@ -48,7 +48,7 @@ const ChatRow = ({ conversation }) => {
   );
 };
 
-export default ChatRow;
+export default memo(ChatRow);
 
 const styles = StyleSheet.create({
   side: { alignItems: 'flex-end' },

@@ -4,9 +4,14 @@ import MessageBubble from './messageBubble';
 import { messageKey } from '../../../store/thread';
 import { edge, space } from '../../../theme';
 import { useUserId } from '../../auth/hooks/useAccount';
+import Pending from '../../ui/pending';
+import { useMessages } from '../hooks/useMessages';
 
-const MessageList = ({ messages, onEndReached }) => {
+const MessageList = (chat) => {
   const userId = useUserId();
+  const { query, messages, showEarlier } = useMessages(chat);
+  if (!query.data && messages.length === 0) return <Pending query={query} />;
+
   const lastDelivered = messages.find(({ senderId, state }) => senderId === userId && !state);
 
   const renderMessage = ({ item, index }) => (
@@ -27,7 +32,8 @@ const MessageList = ({ messages, onEndReached }) => {
       data={messages}
       keyExtractor={messageKey}
       renderItem={renderMessage}
-      onEndReached={onEndReached}
+      onEndReached={showEarlier}
+      windowSize={5}
       onEndReachedThreshold={0.3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

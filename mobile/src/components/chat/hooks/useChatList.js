@@ -1,25 +1,22 @@
 import { userIdsOf } from '@sevenish/domain/pair';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { useConversationsQuery } from '../../../store/chats';
-import { selectOutbox } from '../../../store/outbox';
+import { selectChatsWithRefusals } from '../../../store/outbox';
 import { usePaged } from '../../ui/hooks/usePaged';
 
 /** The member's chats. One with a refused message stays listed, even if it has closed, so that they learn of it. */
 export const useChatList = () => {
   const query = usePaged(useConversationsQuery);
-  const refusedIn = new Set(
-    useSelector(selectOutbox)
-      .filter(({ state }) => state === 'refused')
-      .map(({ conversationId }) => conversationId),
-  );
+  const refusedIn = useSelector(selectChatsWithRefusals, shallowEqual);
   const open = query.data ?? [];
-  const closed = [...refusedIn]
+  const closed = refusedIn
     .filter((id) => !open.some((chat) => chat.id === id))
     .map((id) => ({ id, userIds: userIdsOf(id), unread: {} }));
 
   return {
     query,
-    chats: [...closed, ...open].map((chat) => ({ ...chat, hasRefused: refusedIn.has(chat.id) })),
+    chats: [...closed, ...open],
+    refusedIn,
   };
 };

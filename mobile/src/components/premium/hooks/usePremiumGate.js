@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { useAccount } from '../../auth/hooks/useAccount';
-import { useOnChange } from '../../ui/hooks/useOnChange';
 
 /** Runs a paid step. A free member sees Premium first, and goes on with the step if they buy it. */
 export const usePremiumGate = () => {
@@ -10,11 +9,14 @@ export const usePremiumGate = () => {
   const { isPremium } = useAccount();
   const waitingStep = useRef(null);
 
-  useOnChange(useIsFocused(), (wasFocused) => {
-    if (wasFocused) return;
-    if (isPremium) waitingStep.current?.();
-    waitingStep.current = null;
-  });
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (isPremium) waitingStep.current?.();
+        waitingStep.current = null;
+      }),
+    [navigation, isPremium],
+  );
 
   return (step) => {
     if (isPremium) return step();

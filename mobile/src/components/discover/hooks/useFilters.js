@@ -1,0 +1,18 @@
+import { DISCOVER } from '@sevenish/domain/limits';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { selectDeck } from '../../../store/deck';
+import { filterDeck } from '../../../store/discover';
+import { useAccount } from '../../auth/hooks/useAccount';
+
+export const useFilters = () => {
+  const dispatch = useDispatch();
+  const { radiusKm, planKind } = useSelector((state) => selectDeck(state).filters);
+  const radiusLimit = useAccount().isPremium ? DISCOVER.premiumRadiusKm : DISCOVER.freeRadiusKm;
+  return {
+    planKind,
+    radiusKm: Math.min(radiusKm, radiusLimit),
+    radiusLimit,
+    filter: (change) => dispatch(filterDeck(change)),
+  };
+};
