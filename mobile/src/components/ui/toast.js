@@ -6,9 +6,12 @@ import Icon from './icon';
 import Stack from './stack';
 import Text from './text';
 import Touchable from './touchable';
-import { colors, radii, shadow, sizes, space } from '../../theme';
+import { colors, edge, radii, shadow, sizes, space } from '../../theme';
 
 const SHOWN_FOR = 4000;
+
+// So that Back and the menu stay in reach.
+const BELOW_HEADER = sizes.touch + space(4);
 
 export const showToast = (message, { symbol = 'checkmark-circle', onPress } = {}) => {
   AccessibilityInfo.announceForAccessibility(message);
@@ -31,7 +34,7 @@ const Toast = ({ message: { message, symbol, onPress } }) => {
   };
 
   return (
-    <View role="alert" style={[styles.frame, { marginTop: top + space(1) }]}>
+    <View role="alert" style={[styles.frame, { marginTop: top + BELOW_HEADER }]}>
       <Touchable onPress={open} style={styles.toast}>
         <Stack row gap={2}>
           <Icon name={symbol} color="background" />
@@ -49,8 +52,7 @@ const Toasts = () => <FlashMessage position="top" duration={SHOWN_FOR} MessageCo
 export default Toasts;
 
 const styles = StyleSheet.create({
-  // Between a header's two buttons, so that Back and the menu stay in reach.
-  frame: { marginHorizontal: sizes.touch + space(3) },
+  frame: { marginHorizontal: edge },
   toast: {
     ...shadow,
 

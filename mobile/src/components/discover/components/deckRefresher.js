@@ -11,7 +11,7 @@ import { useIsWatched } from '../../ui/hooks/useIsWatched';
 import { useNow } from '../../ui/hooks/useNow';
 import { useOnChange } from '../../ui/hooks/useOnChange';
 
-const FRESH_FOR = 5 * MINUTE;
+const FRESH_FOR = MINUTE;
 
 /** Changes whenever something of the member's own would change whom the server finds. */
 const useSearchBasis = () => {
