@@ -119,3 +119,22 @@ test('changing the place of a confirmed date asks first, and Back takes the ques
   await phone.seesNo('won’t be confirmed again');
   expect(await world.read(`meetings/${meetingId}`)).toMatchObject({ status: 'confirmed' });
 });
+
+test('when the phone’s zone changes with the app open, times stay the metro’s and name its zone', async ({
+  world,
+  phoneOf,
+}) => {
+  const { ana } = await couple(world, 'confirm');
+  const phone = await phoneOf(ana, {
+    timezoneId: undefined,
+    prepare: ({ page }) => page.clock.install(),
+  });
+  const devtools = await phone.context.newCDPSession(phone.page);
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Chicago' });
+  await phone.openTab('Meetings');
+  await phone.sees(/^7:00\sPM · /);
+
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
+  await phone.page.clock.fastForward('00:15');
+  await phone.sees(/^7:00\sPM C[SD]T · /);
+});

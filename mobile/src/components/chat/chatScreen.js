@@ -9,6 +9,7 @@ import Button from '../ui/button';
 import Hint from '../ui/hint';
 import Inset from '../ui/inset';
 import Screen from '../ui/screen';
+import Text from '../ui/text';
 
 const ChatScreen = ({ route, navigation }) => {
   const { personId } = route.params;
@@ -39,7 +40,20 @@ const ChatScreen = ({ route, navigation }) => {
           />
         </Inset>
       )}
-      <MessageList conversationId={conversationId} personId={personId} clearedAt={clearedAt} />
+      <MessageList
+        conversationId={conversationId}
+        personId={personId}
+        clearedAt={clearedAt}
+        empty={
+          <Inset fill centred>
+            {!isClosed && (
+              <Text color="muted" align="center">
+                No messages yet. Say hello.
+              </Text>
+            )}
+          </Inset>
+        }
+      />
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from './icon';
@@ -47,7 +48,14 @@ const Toast = ({ message: { message, symbol, onPress } }) => {
   );
 };
 
-const Toasts = () => <FlashMessage position="top" duration={SHOWN_FOR} MessageComponent={Toast} />;
+const Toasts = () => (
+  <FlashMessage
+    position="top"
+    animated={!useReducedMotion()}
+    duration={SHOWN_FOR}
+    MessageComponent={Toast}
+  />
+);
 
 export default Toasts;
 

@@ -7,10 +7,10 @@ import { useUserId } from '../../auth/hooks/useAccount';
 import Pending from '../../ui/pending';
 import { useMessages } from '../hooks/useMessages';
 
-const MessageList = (chat) => {
+const MessageList = ({ empty, ...chat }) => {
   const userId = useUserId();
   const { query, messages, showEarlier } = useMessages(chat);
-  if (!query.data && messages.length === 0) return <Pending query={query} />;
+  if (messages.length === 0) return query.data ? empty : <Pending query={query} />;
 
   const lastDelivered = messages.find(({ senderId, state }) => senderId === userId && !state);
 
