@@ -24,5 +24,5 @@ export const services = createServices({
   billing: createBilling({ ask, currentAccountId }),
   push: createPush(),
   operator: { name: 'Sevenish', supportEmail: 'help@sevenish.test' },
-  reportCrash: console.error,
+  reportCrash: (error) => console.error('Crash report:', error),
 });

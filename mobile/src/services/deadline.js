@@ -1,7 +1,7 @@
 import { SECOND } from '@sevenish/domain/durations';
 import { Refusal } from '@sevenish/domain/refusal';
 
-export const ANSWER_WITHIN = 15 * SECOND;
+const ANSWER_WITHIN = 15 * SECOND;
 
 export const noAnswer = () =>
   new Refusal('noAnswer', 'We can’t reach Sevenish. Check your connection and try again.');

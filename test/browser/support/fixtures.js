@@ -27,7 +27,7 @@ export const test = base.extend({
     await provide(stage);
   },
 
-  /** Opens the app on a new phone. Any uncaught error in it fails the test. */
+  /** Opens the app on a new phone. Any uncaught error or crash report fails the test. */
   newPhone: async ({ browser, world }, provide) => {
     const phones = [];
     await provide(async ({ prepare, ...options } = {}) => {

@@ -92,5 +92,9 @@ export const openPhone = async (browser, stage, options) => {
   };
 
   page.on('pageerror', (error) => phone.faults.push(error.stack || error.message));
+  page.on(
+    'console',
+    (line) => line.text().startsWith('Crash report') && phone.faults.push(line.text()),
+  );
   return phone;
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PICTURE } from '../../support/people.js';
 
-export const LONG_WORD = 'W'.repeat(1000);
+const LONG_WORD = 'W'.repeat(1000);
 
 /** Gives a moderator something on every screen, with names and words as long as they may be. */
 export const prepareTour = async (world) => {

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { DISCOVER } from '@sevenish/domain/limits';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useAccount } from '../../auth/hooks/useAccount';
 import Button from '../../ui/button';
 import EmptyState from '../../ui/emptyState';
+import { useFilters } from '../hooks/useFilters';
 
-const NobodyNearby = ({ filters: { radiusKm, planKind }, onAnyPlan, onReload }) => {
+const NobodyNearby = ({ onReload }) => {
   const navigation = useNavigation();
-  const needsPremium = !useAccount().isPremium && radiusKm >= DISCOVER.freeRadiusKm;
+  const { radiusKm, radiusLimit, planKind, filter } = useFilters();
+  const canWiden = radiusKm < DISCOVER.premiumRadiusKm;
+  const needsPremium = canWiden && radiusKm === radiusLimit;
   const upsell = needsPremium ? ` Premium looks up to ${DISCOVER.premiumRadiusKm} km away.` : '';
 
   return (
@@ -18,7 +20,7 @@ const NobodyNearby = ({ filters: { radiusKm, planKind }, onAnyPlan, onReload }) 
         title="No one nearby yet"
         message={`We found nobody ${planKind ? 'with this plan ' : ''}within ${radiusKm} km.${upsell}`}
       >
-        {radiusKm < DISCOVER.premiumRadiusKm && (
+        {canWiden && (
           <Button
             icon={needsPremium ? 'sparkles' : 'navigate'}
             label="Widen the radius"
@@ -26,7 +28,7 @@ const NobodyNearby = ({ filters: { radiusKm, planKind }, onAnyPlan, onReload }) 
           />
         )}
         {planKind ? (
-          <Button kind="tinted" label="Show any plan" onPress={onAnyPlan} />
+          <Button kind="tinted" label="Show any plan" onPress={() => filter({ planKind: null })} />
         ) : (
           <Button kind="tinted" label="Look again" onPress={onReload} />
         )}
