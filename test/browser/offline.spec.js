@@ -51,6 +51,8 @@ test('offline: a cold start shows the last cards, invitations, meetings and chat
   await phone.page.goto('/');
 
   await phone.sees('No connection');
+  await phone.tap('Film', 'radio');
+  await phone.tapToast('You’re offline');
   await seesCard(phone, 'Ben');
   await phone.tap('Next');
   await seesCard(phone, 'Cy');

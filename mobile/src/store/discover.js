@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { call, toFailure } from './calls';
+import { call, requireOnline, toFailure } from './calls';
 import { cardsReceived } from './cards';
 import { readClock } from './clock';
 import { deckSlice, selectDeck, unpassed } from './deck';
@@ -62,7 +62,9 @@ const afterChange = () => (dispatch, getState) => {
 
 export const loadDeck = () => search({ isRefill: false });
 
-export const filterDeck = (filters) => (dispatch) => {
+/** Refused offline, where it would swap the saved cards for none. */
+export const filterDeck = (filters) => async (dispatch, getState) => {
+  requireOnline(getState());
   dispatch(filtersChanged(filters));
   dispatch(loadDeck());
 };

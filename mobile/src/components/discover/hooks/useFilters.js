@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectDeck } from '../../../store/deck';
 import { filterDeck } from '../../../store/discover';
 import { useAccount } from '../../auth/hooks/useAccount';
+import { showFailure } from '../../ui/toast';
 
 export const useFilters = () => {
   const dispatch = useDispatch();
@@ -13,6 +14,6 @@ export const useFilters = () => {
     planKind,
     radiusKm: Math.min(radiusKm, radiusLimit),
     radiusLimit,
-    filter: (change) => dispatch(filterDeck(change)),
+    filter: (change) => dispatch(filterDeck(change)).catch(showFailure),
   };
 };
