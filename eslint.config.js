@@ -67,7 +67,11 @@ export default [
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], process: 'readonly', requestAnimationFrame: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        process: 'readonly',
+        requestAnimationFrame: 'readonly',
+      },
     },
     settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules'] },
     rules: {

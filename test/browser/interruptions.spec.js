@@ -67,7 +67,7 @@ test('leaving during a slow save asks first, and the late answer closes no other
   await phone.tap('Woman', 'checkbox');
   await phone.tap('Save preferences');
   await phone.tap('Back');
-  await phone.tap('Discard');
+  await phone.tap('Leave anyway');
   await phone.tap(/^Settings/);
 
   await calls.release();
@@ -137,4 +137,25 @@ test('when the phone’s zone changes with the app open, times stay the metro’
   await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
   await phone.page.clock.fastForward('00:15');
   await phone.sees(/^7:00\sPM C[SD]T · /);
+});
+
+test('a block by a third person leaves the card being read, and the saved chats, as they were', async ({
+  world,
+  phoneOf,
+}) => {
+  const { ana, ben } = await couple(world, 'agree');
+  const cy = await world.member('Cy', { km: 5 });
+  await world.write(ben, ana, 'Meet me at the door');
+  const phone = await openChat(await phoneOf(ana), ben);
+  await phone.seesThread(['Meet me at the door']);
+  await phone.tap('Back');
+  await phone.openTab('Discover');
+  await seesCard(phone, 'Ben');
+
+  await world.member('Nearer', { km: 1 });
+  await cy.call('safety.block', { personId: ana.id });
+  await expect.poll(phone.saved).toContain('Nearer');
+  await seesCard(phone, 'Ben');
+  await phone.context.setOffline(true);
+  await (await openChat(phone, ben)).seesThread(['Meet me at the door']);
 });

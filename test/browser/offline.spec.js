@@ -67,7 +67,11 @@ test('offline: a cold start shows the last cards, invitations, meetings and chat
   await phone.sees(`Coffee at ${placeName}`);
   await phone.tap('Chat');
   await phone.seesThread(['I’ll be by the window']);
+  await phone.page.reload();
   await phone.sees('No connection');
+
+  await phone.context.setOffline(false);
+  await expect.poll(() => world.readAll('skips')).toMatchObject([{ skippedUserId: ben.id }]);
 });
 
 test('offline: queued messages survive a restart, a damaged cache and a flapping line, and arrive once, in order', async ({

@@ -24,7 +24,9 @@ test('a failed upload offers Retry and leaves no file, and photos can be reorder
   expect(await files()).toHaveLength(2);
 
   world.standIns.setSwitches({ failUploads: false });
+  await phone.tap('Back');
   await phone.tap('Retry');
+  await phone.tap(/^Edit profile/);
   await phone.tap('Photo 2, Pending');
   await phone.tap('Make it my first photo');
   await phone.tap('Photo 2');

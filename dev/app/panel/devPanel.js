@@ -19,6 +19,9 @@ const CLOCK_STEPS = { '+1 hour': HOUR, '+1 day': DAY, '+7 days': 7 * DAY, '+31 d
 
 const DevPanel = ({ onRestartApp, onShowApp }) => {
   const [overview, setOverview] = useState(null);
+  const [currentId, setCurrentId] = useState(null);
+
+  useEffect(() => services.server.onSessionChange(setCurrentId), []);
 
   useEffect(() => {
     const refresh = () => ask('overview').then(setOverview, () => setOverview(null));
@@ -96,7 +99,12 @@ const DevPanel = ({ onRestartApp, onShowApp }) => {
       <Section title="Pushes sent">
         {pushes.length === 0 && <Text color="muted">None yet.</Text>}
         {pushes.map(({ userId, body, data }, index) => (
-          <Row key={index} title={body} detail={`To ${nameOf(userId)}`} onPress={() => tap(data)} />
+          <Row
+            key={index}
+            title={body}
+            detail={`To ${nameOf(userId)}`}
+            onPress={userId === currentId ? () => tap(data) : undefined}
+          />
         ))}
       </Section>
     </ScrollView>

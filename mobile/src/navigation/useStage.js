@@ -2,7 +2,7 @@ import { standingOf } from '@sevenish/domain/account';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { showToast } from '../components/ui/toast';
+import { hideToast, showToast } from '../components/ui/toast';
 import { signOut, useUserQuery } from '../store/account';
 import { selectWasUnderage, underageRefused } from '../store/session';
 
@@ -18,6 +18,11 @@ export const useStage = (userId) => {
     if (standing === 'deleted') showToast('Your account has been deleted.');
     if (standing === 'underage' || standing === 'deleted') dispatch(signOut());
   }, [dispatch, standing]);
+
+  // The last account's news is not for this one.
+  useEffect(() => {
+    if (userId) hideToast();
+  }, [userId]);
 
   if (!userId) return wasUnderage ? 'underage' : 'signedOut';
   if (!standing || standing === 'deleted') return null;

@@ -38,8 +38,10 @@ export const deckSlice = createSlice({
       request: { id, handled: [...deck.unsavedSkips] },
     }),
 
-    searchAnswered: (deck, { payload: { cards, hasMore, isRefill, now } }) => {
+    searchAnswered: (deck, { payload: { cards, hasMore, isRefill, keepsTop, now } }) => {
       const arrived = cards.filter(({ id }) => !deck.request.handled.includes(id));
+      const isTop = ({ id }) => id === deck.cards[0]?.id;
+      if (keepsTop) arrived.sort((one, other) => isTop(other) - isTop(one));
       const passed = deck.cards.filter(({ id, isPassed }) => {
         const isStillKnown = isRefill || deck.request.handled.includes(id);
         return isPassed && isStillKnown && !arrived.some((card) => card.id === id);

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { call, requireOnline, toFailure } from './calls';
+import { call, toFailure } from './calls';
 import { cardsReceived } from './cards';
 import { readClock } from './clock';
 import { deckSlice, selectDeck, unpassed } from './deck';
@@ -23,19 +23,21 @@ export const restoreDeck =
   () =>
   (dispatch, _, { cache }) => {
     const saved = cache.get('deck', 'last');
+    if (!saved) return;
     dispatch(deckRestored(saved));
-    dispatch(cardsReceived(saved?.cards ?? []));
+    dispatch(cardsReceived(saved.cards));
+    saved.unsavedSkips.forEach((personId) => dispatch(sendSkip(personId)));
   };
 
 const saveDeck =
   () =>
   (_, getState, { cache }) => {
-    const { filters, cards, hasMore } = selectDeck(getState());
-    cache.put('deck', 'last', { filters, cards, hasMore });
+    const { filters, cards, hasMore, unsavedSkips } = selectDeck(getState());
+    cache.put('deck', 'last', { filters, cards, hasMore, unsavedSkips });
   };
 
 const search =
-  ({ isRefill }) =>
+  ({ isRefill, keepsTop }) =>
   async (dispatch, getState, services) => {
     const { filters, cards, unsavedSkips } = selectDeck(getState());
     const except = [...unsavedSkips, ...(isRefill ? unpassed(cards).map(({ id }) => id) : [])];
@@ -46,7 +48,7 @@ const search =
       const answer = await dispatch(call('discover.search', { ...filters, except }));
       if (!isLatest()) return;
       dispatch(cardsReceived(answer.cards));
-      dispatch(searchAnswered({ ...answer, isRefill, now: dispatch(readClock()) }));
+      dispatch(searchAnswered({ ...answer, isRefill, keepsTop, now: dispatch(readClock()) }));
       dispatch(afterChange());
     } catch (error) {
       if (isLatest()) dispatch(searchFailed(toFailure(error, services)));
@@ -60,25 +62,36 @@ const afterChange = () => (dispatch, getState) => {
     dispatch(search({ isRefill: true }));
 };
 
-export const loadDeck = () => search({ isRefill: false });
+/** `keepsTop` leaves the card that is being read in place, unless it may no longer be shown. */
+export const loadDeck = ({ keepsTop = false } = {}) => search({ isRefill: false, keepsTop });
 
-/** Refused offline, where it would swap the saved cards for none. */
-export const filterDeck = (filters) => async (dispatch, getState) => {
-  requireOnline(getState());
-  dispatch(filtersChanged(filters));
-  dispatch(loadDeck());
+/** If the search fails, the cards and filters go back to what they were. */
+export const filterDeck = (change) => async (dispatch, getState) => {
+  const { filters, cards, hasMore } = selectDeck(getState());
+  dispatch(filtersChanged(change));
+  await dispatch(loadDeck());
+
+  const { failure } = selectDeck(getState());
+  if (!failure) return;
+  dispatch(deckRestored({ filters, cards, hasMore }));
+  throw failure;
 };
 
-export const passCard =
+const sendSkip =
   (personId) =>
-  (dispatch, getState, { database }) => {
+  async (dispatch, getState, { database }) => {
     const skip = { people: { [personId]: dispatch(readClock()) }, skippedUserId: personId };
-    const settle = () => dispatch(skipSettled(personId));
-    // A skip that is lost only brings the card back early.
-    database.merge(`skips/${selectUserId(getState())}`, skip).then(settle, settle);
-    dispatch(cardPassed(personId));
-    dispatch(afterChange());
+    // A skip that is refused only brings the card back early.
+    await database.merge(`skips/${selectUserId(getState())}`, skip).catch(() => {});
+    dispatch(skipSettled(personId));
+    dispatch(saveDeck());
   };
+
+export const passCard = (personId) => (dispatch) => {
+  dispatch(cardPassed(personId));
+  dispatch(sendSkip(personId));
+  dispatch(afterChange());
+};
 
 export const removeCard = (personId) => (dispatch) => {
   dispatch(cardRemoved(personId));

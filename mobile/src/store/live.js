@@ -10,6 +10,9 @@ export const shownTo = (userId) => ['visibleTo', 'array-contains', userId];
 
 const cacheIdOf = (arg) => JSON.stringify(arg ?? null);
 
+export const dropCopies = (cache, endpointNames, arg) =>
+  endpointNames.forEach((name) => cache.put(name, cacheIdOf(arg), null));
+
 /**
  * An endpoint that follows Firestore for as long as a screen uses it. It starts from the copy that
  * the phone has saved, so it shows at once, and with no connection.

@@ -1,11 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { MAX_PEOPLE_PER_CALL } from '@sevenish/domain/limits';
+import { pairIdOf, partnerIn } from '@sevenish/domain/pair';
 import DataLoader from 'dataloader';
 
 import { api } from './api';
 import { call } from './calls';
 import { cardsReceived, othersForgotten, personWent } from './cards';
 import { loadDeck } from './discover';
+import { dropCopies } from './live';
 import { selectUserId } from './session';
 
 const PEOPLE_KEPT = 120;
@@ -21,7 +23,9 @@ const fetchCards =
     dispatch(cardsReceived(found));
     personIds.forEach((personId, index) => {
       cache.put('person', personId, cards[index], PEOPLE_KEPT);
-      if (!cards[index]) dispatch(personWent(personId));
+      if (cards[index]) return;
+      dispatch(personWent(personId));
+      dropCopies(cache, ['thread', 'conversation'], pairIdOf(userId, personId));
     });
     return cards;
   };
@@ -62,9 +66,12 @@ export const restorePeople =
 export const forgetPeople =
   () =>
   (dispatch, getState, { cache }) => {
-    cache.empty(['person', 'thread', 'conversation', 'invitation', 'proposals', 'meeting', 'deck']);
+    cache.empty(['person', 'invitation', 'proposals', 'meeting', 'deck']);
     const inUse = peopleApi.util.selectCachedArgsForQuery(getState(), 'person');
     dispatch(othersForgotten(inUse));
-    inUse.forEach((personId) => dispatch(askFor(personId, true)));
-    dispatch(loadDeck());
+    const chatPartners = cache
+      .all('conversation')
+      .map((chat) => partnerIn(chat, selectUserId(getState())));
+    new Set([...inUse, ...chatPartners]).forEach((personId) => dispatch(askFor(personId, true)));
+    dispatch(loadDeck({ keepsTop: true }));
   };

@@ -4,6 +4,7 @@ import { describeLocation } from './components/locationChoice';
 import VisibilityHint from './components/visibilityHint';
 import { useOwnProfile } from './hooks/useOwnProfile';
 import { useAccount } from '../auth/hooks/useAccount';
+import FailedUploads from '../photos/components/failedUploads';
 import Upsell from '../premium/components/upsell';
 import Avatar from '../ui/avatar';
 import Card from '../ui/card';
@@ -33,6 +34,7 @@ const MeScreen = ({ navigation }) => {
           </Stack>
         </Stack>
       )}
+      <FailedUploads />
       <VisibilityHint own={own} />
       <Card gap={3}>
         <Row

@@ -19,6 +19,8 @@ export const showToast = (message, { symbol = 'checkmark-circle', onPress } = {}
   showMessage({ message, symbol, onPress });
 };
 
+export const hideToast = hideMessage;
+
 /** Only a refusal has words for a member. Anything else is a bug, and is thrown on. */
 export const showFailure = (failure) => {
   // Signing in or out calls off whatever the last account was waiting for.

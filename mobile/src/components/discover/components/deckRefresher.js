@@ -39,7 +39,7 @@ const DeckRefresher = () => {
   useEffect(() => {
     if (isLooking) reloadIfStale();
   }, [isLooking]);
-  useOnChange(useSearchBasis(), () => dispatch(loadDeck()));
+  useOnChange(useSearchBasis(), () => dispatch(loadDeck({ keepsTop: isLooking })));
 
   return null;
 };

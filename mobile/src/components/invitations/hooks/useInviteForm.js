@@ -10,7 +10,6 @@ import { useActionForm } from '../../ui/hooks/useActionForm';
 import { useLeaveGuard } from '../../ui/hooks/useLeaveGuard';
 import { useNow } from '../../ui/hooks/useNow';
 import { useRequestId } from '../../ui/hooks/useRequestId';
-import { showToast } from '../../ui/toast';
 
 const schema = sendInvitationInput.omit({ requestId: true });
 
@@ -34,10 +33,7 @@ export const useInviteForm = (person, wanted) => {
       slots: [],
       note: '',
     },
-    onSubmit: async (input) => {
-      await sendInvitation(withRequestId(input)).unwrap();
-      showToast(`Your invitation is on its way to ${person.displayName}.`);
-    },
+    onSubmit: (input) => sendInvitation(withRequestId(input)).unwrap(),
     onDone: () => navigation.popTo('Tabs', { screen: 'Invitations', params: { tab: 'sent' } }),
   });
   useLeaveGuard(form);

@@ -4,7 +4,7 @@ import { REJECT_REASONS } from '@sevenish/domain/photos';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import FailedUpload from './failedUpload';
+import FailedUploads from './failedUploads';
 import PhotoTile from './photoTile';
 import { addPhotos, selectUploads } from '../../../store/uploads';
 import { space } from '../../../theme';
@@ -68,7 +68,7 @@ const PhotoGrid = ({ photos }) => {
             </Text>
           ),
       )}
-      {uploads.map((upload) => upload.failure && <FailedUpload key={upload.id} upload={upload} />)}
+      <FailedUploads />
       <Text variant="small" color="muted">
         Add 1 to {PHOTO.maxCount}. A moderator checks each one before others see it.
       </Text>

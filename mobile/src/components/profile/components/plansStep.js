@@ -2,6 +2,7 @@ import { Refusal } from '@sevenish/domain/refusal';
 
 import LocationChoice from './locationChoice';
 import StepTitle from './stepTitle';
+import FailedUploads from '../../photos/components/failedUploads';
 import TemplatesField from '../../plans/components/templatesField';
 import { useTemplatesForm } from '../../plans/hooks/useTemplatesForm';
 import Submit from '../../ui/form/submit';
@@ -20,6 +21,7 @@ const PlansStep = ({ profile, plans, header, onDone }) => {
       <StepTitle title="What are you up for?">
         People nearby see these plans and can invite you.
       </StepTitle>
+      <FailedUploads />
       <LocationChoice profile={profile} />
       <TemplatesField control={form.control} />
     </Screen>

@@ -13,6 +13,7 @@ import {
 import { space } from '../../../theme';
 import PersonDetails from '../../people/components/personDetails';
 import PersonPhotos from '../../people/components/personPhotos';
+import FailedUploads from '../../photos/components/failedUploads';
 import Card from '../../ui/card';
 import Submit from '../../ui/form/submit';
 import { useActionForm } from '../../ui/hooks/useActionForm';
@@ -40,6 +41,7 @@ const PreviewStep = ({ profile, card, header }) => {
       <StepTitle title="This is your card">
         Others see it once a photo is approved. Below, choose who.
       </StepTitle>
+      <FailedUploads />
       <Card isBare>
         <PersonPhotos person={card} style={styles.photo} />
         <PersonDetails person={card} />

@@ -13,7 +13,8 @@ import { usePress } from './usePress';
 export const useActionForm = ({ schema, defaultValues, onSubmit, onDone }) => {
   const navigation = useNavigation();
   const form = useForm({ defaultValues, resolver: zodResolver(schema, undefined, { raw: true }) });
-  const wasSent = useRef(false);
+  const lastSaved = useRef(null);
+  const content = () => JSON.stringify(form.getValues());
 
   const showRefusal = ({ reason, message, fields = {} }) => {
     const named = Object.keys(fields).filter((field) => field in defaultValues);
@@ -22,17 +23,19 @@ export const useActionForm = ({ schema, defaultValues, onSubmit, onDone }) => {
   };
 
   const send = async (values) => {
+    const sent = content();
     try {
       await onSubmit(values);
     } catch (failure) {
-      if (!failure.reason) throw failure;
+      // Out of sight, a refusal goes on to become a toast.
+      if (!failure.reason || !navigation.isFocused()) throw failure;
       showRefusal(failure);
       return;
     }
-    wasSent.current = true;
+    lastSaved.current = sent;
     if (navigation.isFocused()) onDone?.(values);
   };
 
   const { press: submit, isBusy } = usePress(() => form.handleSubmit(send)());
-  return { ...form, submit, isBusy, wasSent };
+  return { ...form, submit, isBusy, isSaved: () => lastSaved.current === content() };
 };

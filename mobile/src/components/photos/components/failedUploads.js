@@ -1,6 +1,6 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { sendUpload, uploadRemoved } from '../../../store/uploads';
+import { selectUploads, sendUpload, uploadRemoved } from '../../../store/uploads';
 import Button from '../../ui/button';
 import ButtonRow from '../../ui/buttonRow';
 import Card from '../../ui/card';
@@ -33,4 +33,10 @@ const FailedUpload = ({ upload }) => {
   );
 };
 
-export default FailedUpload;
+/** An upload can fail after its grid was left, so the screens that follow the grid show these too. */
+const FailedUploads = () =>
+  useSelector(selectUploads).map(
+    (upload) => upload.failure && <FailedUpload key={upload.id} upload={upload} />,
+  );
+
+export default FailedUploads;
