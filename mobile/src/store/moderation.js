@@ -1,18 +1,21 @@
+import { MINUTE } from '@sevenish/domain/durations';
+
 import { api } from './api';
 import { call } from './calls';
 
 const moderate =
-  (name, input) =>
+  (name, input, wait) =>
   async (dispatch, _, { server }) => {
     await server.claimRole('moderator');
-    return dispatch(call(`moderation.${name}`, input));
+    return dispatch(call(`moderation.${name}`, input, wait));
   };
 
 const view = (query) => ({ query, providesTags: ['Moderation'], keepUnusedDataFor: 0 });
 
 // Also after a refusal, which mostly means that another moderator got there first.
 const decision = (name) => ({
-  query: (input) => moderate(name, input),
+  // Suspending someone with hundreds of chats takes longer than other calls.
+  query: (input) => moderate(name, input, MINUTE),
   invalidatesTags: ['Moderation'],
 });
 

@@ -20,7 +20,7 @@ const Deck = ({ planKind }) => {
     <Stack fill gap={3}>
       {hasSeenEveryone && <Hint icon="refresh">You’ve seen everyone nearby</Hint>}
       <SwipeAway under={nextCard?.photoUrls[0]} onSwiped={pass}>
-        {(height) => <DeckCard key={card.id} card={card} height={height} onPickPlan={invite} />}
+        {(height) => <DeckCard card={card} height={height} onPickPlan={invite} />}
       </SwipeAway>
       <DeckActions card={card} onNext={pass} onInvite={() => invite(planKind ?? undefined)} />
     </Stack>

@@ -17,9 +17,9 @@ const PersonDetails = ({ person, onPickPlan }) => {
     <Stack gap={5} style={styles.details}>
       {plans.length > 0 && (
         <Section title={`${person.displayName} is up for`}>
-          {plans.map((plan) => (
+          {plans.map((plan, place) => (
             <Row
-              key={plan.id}
+              key={place}
               icon={planKind(plan.kind).icon}
               title={plan.title}
               detail={
@@ -42,8 +42,8 @@ const PersonDetails = ({ person, onPickPlan }) => {
         gap={1}
       >
         <Stack row wrap gap={2}>
-          {interests.map(({ name, isShared }) => (
-            <Chip key={name} label={name} isOn={isShared} icon={isShared ? 'heart' : undefined} />
+          {interests.map(({ name, isShared }, place) => (
+            <Chip key={place} label={name} isOn={isShared} icon={isShared ? 'heart' : undefined} />
           ))}
         </Stack>
       </Section>

@@ -18,7 +18,9 @@ const INTERESTS_ON_PHOTO = 3;
 const PersonPhotos = ({ person, style }) => {
   const { displayName, age, distanceKm, photoUrls } = person;
   const { interests } = useCommonGround(person);
-  const [turns, setTurns] = useState(0);
+  const [turned, setTurned] = useState({});
+  const turns = turned[person.id] ?? 0;
+  const setTurns = (next) => setTurned({ [person.id]: next });
   const count = photoUrls.length;
   const shown = ((turns % count) + count) % count;
   const likes = interests
@@ -33,6 +35,7 @@ const PersonPhotos = ({ person, style }) => {
       </Stack>
       {count > 0 && (
         <Image
+          key={person.id}
           source={photoUrls[shown]}
           draggable={false}
           accessibilityLabel={`${displayName}, photo ${shown + 1} of ${count}`}
