@@ -10,6 +10,7 @@ import { useOnChange } from '../components/ui/hooks/useOnChange';
 import { selectIsConnected } from '../store/connection';
 import { forgetPeople } from '../store/people';
 import { followEntitlements } from '../store/premium';
+import { useOwnPlansQuery } from '../store/profile';
 
 /** What goes on for a signed-in member, whichever screen is in front. */
 const MemberEffects = () => {
@@ -21,6 +22,8 @@ const MemberEffects = () => {
   useNotificationToasts();
   useOnChange(useAccount().peopleRevision, () => dispatch(forgetPeople()));
   usePartnersAhead();
+  // Held from the start, so that a card's shared plans do not jump to the top after it is drawn.
+  useOwnPlansQuery();
   useEffect(
     () => (isConnected ? dispatch(followEntitlements()) : undefined),
     [dispatch, isConnected],

@@ -17,9 +17,9 @@ const PersonDetails = ({ person, onPickPlan }) => {
     <Stack gap={5} style={styles.details}>
       {plans.length > 0 && (
         <Section title={`${person.displayName} is up for`}>
-          {plans.map((plan, place) => (
+          {plans.map((plan) => (
             <Row
-              key={place}
+              key={plan.id}
               icon={planKind(plan.kind).icon}
               title={plan.title}
               detail={
