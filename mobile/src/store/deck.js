@@ -30,6 +30,7 @@ export const deckSlice = createSlice({
     filtersChanged: (deck, { payload }) => ({
       ...initialState,
       filters: { ...deck.filters, ...payload },
+      unsavedSkips: deck.unsavedSkips,
     }),
 
     searchStarted: (deck, { payload: id }) => ({

@@ -59,6 +59,11 @@ describe('the deck', () => {
       unsavedSkips: ['ben'],
     }));
 
+  it('keeps unsaved skips through a change of filter', () => {
+    const filtered = deckSlice.actions.filtersChanged({ planKind: 'film' });
+    expect(deckAfter(['ana'], cardPassed('ana'), filtered).unsavedSkips).toEqual(['ana']);
+  });
+
   it('keeps only the latest two pages of passed people', () => {
     const many = Array.from({ length: 3 * DISCOVER.pageSize }, (_, index) => `person ${index}`);
     const deck = deckAfter(many, ...many.flatMap(skipped), started, answered([], true));
